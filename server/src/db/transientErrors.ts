@@ -1,0 +1,19 @@
+import { unwrapQueryError } from '../logger.ts';
+
+// SQLSTATE: connection exception, shutdown, too many connections, deadlock. Then socket errors.
+const transientCodePattern =
+  /^(08...|57P0.|53300|40P01|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOENT)$/;
+
+// pg gives these errors no code.
+const transientMessagePattern =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/;
+
+export function isTransientDatabaseError(error: unknown): boolean {
+  const cause = unwrapQueryError(error);
+  if (!(cause instanceof Error)) {
+    return false;
+  }
+  return 'code' in cause
+    ? transientCodePattern.test(String(cause.code))
+    : transientMessagePattern.test(cause.message);
+}

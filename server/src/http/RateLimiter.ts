@@ -1,0 +1,57 @@
+import { getTableName, lt } from 'drizzle-orm';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Database } from '../db/database.ts';
+import { RateLimitError } from '../errors.ts';
+import { computeHash } from '../hashing.ts';
+import { rateLimits } from './tables.ts';
+
+export interface RateLimit {
+  name: string;
+  maxAttemptCount: number;
+  windowSeconds: number;
+}
+
+/** Counts attempts in PostgreSQL, so limits hold across instances. Keys are stored hashed. */
+export class RateLimiter {
+  constructor(private readonly db: Database) {}
+
+  async consumeAttempt(limit: RateLimit, key: string): Promise<void> {
+    try {
+      await this.createLimiter(limit).consume(computeHash(key));
+    } catch (error) {
+      if (!(error instanceof RateLimiterRes)) {
+        throw error;
+      }
+      throw new RateLimitError(
+        'rate_limited',
+        `Rate limit ${limit.name} allows ${limit.maxAttemptCount} attempts in ${limit.windowSeconds} s`,
+        { retryAfterSeconds: Math.ceil(error.msBeforeNext / 1000) },
+      );
+    }
+  }
+
+  async refundAttempt(limit: RateLimit, key: string): Promise<void> {
+    await this.createLimiter(limit).reward(computeHash(key));
+  }
+
+  async resetAttempts(limit: RateLimit, key: string): Promise<void> {
+    await this.createLimiter(limit).delete(computeHash(key));
+  }
+
+  async deleteExpiredCounters(): Promise<void> {
+    await this.db.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
+  }
+
+  private createLimiter(limit: RateLimit): RateLimiterPostgres {
+    return new RateLimiterPostgres({
+      storeClient: this.db.$client,
+      storeType: 'pool',
+      tableName: getTableName(rateLimits),
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      keyPrefix: limit.name,
+      points: limit.maxAttemptCount,
+      duration: limit.windowSeconds,
+    });
+  }
+}

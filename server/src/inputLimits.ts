@@ -1,0 +1,22 @@
+/** Published in openapi.json, so the app's counters are type-checked against these values. */
+export const inputLimits = {
+  minPasswordLength: 8,
+  displayNameLength: 20,
+  automationNameLength: 40,
+  conditionCount: 3,
+  actionCount: 10,
+  activeReservationCount: 3,
+  noticeTitleLength: 100,
+  noticeBodyLength: 5000,
+  postTextLength: 2000,
+  postImageCount: 5,
+  imageLongEdgePixels: 1600,
+  commentTextLength: 500,
+  facilityNameLength: 40,
+  facilityDescriptionLength: 200,
+  voteTitleLength: 100,
+  voteDescriptionLength: 1000,
+  voteOptionLength: 60,
+  minVoteOptionCount: 2,
+  voteOptionCount: 6,
+} as const;

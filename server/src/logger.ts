@@ -1,0 +1,31 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { pino, type DestinationStream, type Logger } from 'pino';
+
+export type { Logger };
+
+/** Returns the driver's error, because the message of Drizzle's wrapper lists the query parameters. */
+export function unwrapQueryError(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+// Only these properties are logged: others, such as pg's `detail`, contain row values.
+function serializeError(error: unknown) {
+  const cause = unwrapQueryError(error);
+  if (!(cause instanceof Error)) {
+    return { message: String(cause) };
+  }
+  return {
+    type: cause.name,
+    message: cause.message,
+    code: 'code' in cause ? cause.code : undefined,
+    query: error instanceof DrizzleQueryError ? error.query : undefined,
+    stack: cause.stack,
+  };
+}
+
+export function createLogger(
+  level: string,
+  destination?: DestinationStream,
+): Logger {
+  return pino({ level, serializers: { err: serializeError } }, destination);
+}
