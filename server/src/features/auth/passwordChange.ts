@@ -1,0 +1,56 @@
+import {
+  hash as hashPassword,
+  verify as verifyPassword,
+} from '@node-rs/argon2';
+import { eq } from 'drizzle-orm';
+import { getSingleRow, runTransaction } from '../../db/database.ts';
+import type { ServiceDependencies } from '../../dependencies.ts';
+import { FieldValidationError } from '../../errors.ts';
+import type { SessionUser } from '../access/callers.ts';
+import { revokeUserSessions } from '../users/sessions.ts';
+import { users, type User } from '../users/tables.ts';
+import { passwordChecksPerUser } from './rateLimits.ts';
+import type { PasswordChange } from './schemas.ts';
+
+export async function checkCurrentPassword(
+  { rateLimiter }: ServiceDependencies,
+  user: User,
+  currentPassword: string,
+): Promise<void> {
+  await rateLimiter.consumeAttempt(passwordChecksPerUser, user.id);
+  if (!(await verifyPassword(user.passwordHash, currentPassword))) {
+    throw new FieldValidationError(
+      'currentPassword',
+      'invalid_password',
+      'currentPassword is incorrect',
+    );
+  }
+}
+
+/** Revokes every session of the user except the caller's. */
+export async function changePassword(
+  dependencies: ServiceDependencies,
+  { userId, sessionId }: SessionUser,
+  { currentPassword, newPassword }: PasswordChange,
+  idempotencyKey: string,
+): Promise<void> {
+  const { db, realtime } = dependencies;
+  const user = getSingleRow(
+    await db.select().from(users).where(eq(users.id, userId)),
+  );
+  if (user.passwordChangeKey === idempotencyKey) {
+    return;
+  }
+  await checkCurrentPassword(dependencies, user, currentPassword);
+  const passwordHash = await hashPassword(newPassword);
+  await runTransaction(db, async transaction => {
+    await transaction
+      .update(users)
+      .set({ passwordHash, passwordChangeKey: idempotencyKey })
+      .where(eq(users.id, userId));
+    await revokeUserSessions(realtime, transaction, {
+      userId,
+      exceptSessionId: sessionId,
+    });
+  });
+}

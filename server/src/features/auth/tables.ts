@@ -1,0 +1,22 @@
+import {
+  boolean,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+} from 'drizzle-orm/pg-core';
+import { defineTimestampColumn } from '../../db/columns.ts';
+import type { VerificationPurpose } from './schemas.ts';
+
+export const verificationCodes = pgTable(
+  'verification_codes',
+  {
+    email: text().notNull(),
+    purpose: text().$type<VerificationPurpose>().notNull(),
+    codeHash: text().notNull(),
+    attemptCount: integer().notNull(),
+    consumed: boolean().notNull(),
+    expiresAt: defineTimestampColumn().notNull(),
+  },
+  table => [primaryKey({ columns: [table.email, table.purpose] })],
+);
