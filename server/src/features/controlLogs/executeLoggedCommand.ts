@@ -1,0 +1,167 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { generateId } from '../../db/columns.ts';
+import {
+  definePreparedQuery,
+  runTransaction,
+  type Transaction,
+} from '../../db/database.ts';
+import type { ServiceDependencies } from '../../dependencies.ts';
+import { DomainError, ValidationError } from '../../errors.ts';
+import type {
+  GatewayEndpoint,
+  GatewayOutcome,
+} from '../../gateway/GatewayClient.ts';
+import {
+  assertNotFutureObservation,
+  type CommandRequest,
+  type CommandResponse,
+} from '../../gateway/protocol.ts';
+import type { DeviceState } from '../../schemas/state.ts';
+import { getGatewayEndpoint } from '../complexes/gatewayEndpoint.ts';
+import type { HouseholdScope } from '../households/households.ts';
+import { waitForOriginalResult } from './duplicateCommands.ts';
+import type { CommandResult, CommandTarget } from './schemas.ts';
+import { controlLogs } from './tables.ts';
+
+export type CommandOrigin =
+  | { source: 'app'; userId: string; idempotencyKey: string }
+  | { source: 'automation'; automationName: string; chainDepth: number };
+
+interface LoggedCommand<Response> {
+  origin: CommandOrigin;
+  target: CommandTarget;
+  deviceId?: string;
+  command: DeviceState;
+  callGateway(
+    endpoint: GatewayEndpoint,
+    request: CommandRequest,
+  ): Promise<GatewayOutcome<Response>>;
+  /** Stores what the gateway reported. Returns whether that is the state that the command requested. */
+  applyResponse(transaction: Transaction, response: Response): Promise<boolean>;
+}
+
+const preparePendingInsert = definePreparedQuery(executor =>
+  executor
+    .insert(controlLogs)
+    .values({
+      id: sql.placeholder('id'),
+      householdId: sql.placeholder('householdId'),
+      occupancyIndex: sql.placeholder('occupancyIndex'),
+      target: sql.placeholder('target'),
+      deviceId: sql.placeholder('deviceId'),
+      userId: sql.placeholder('userId'),
+      source: sql.placeholder('source'),
+      automationName: sql.placeholder('automationName'),
+      chainDepth: sql.placeholder('chainDepth'),
+      command: sql.placeholder('command'),
+      idempotencyKey: sql.placeholder('idempotencyKey'),
+      at: sql.placeholder('at'),
+      result: 'pending',
+    })
+    .onConflictDoNothing()
+    .prepare('insert_pending_control_log'),
+);
+
+const prepareResultUpdate = definePreparedQuery(executor =>
+  executor
+    .update(controlLogs)
+    .set({ result: sql`${sql.placeholder('result')}` })
+    .where(
+      and(
+        eq(controlLogs.id, sql.placeholder('commandId')),
+        eq(controlLogs.result, 'pending'),
+      ),
+    )
+    .prepare('update_control_log_result'),
+);
+
+async function recordOutcome<Response extends CommandResponse>(
+  dependencies: ServiceDependencies,
+  loggedCommand: LoggedCommand<Response>,
+  commandId: string,
+  outcome: GatewayOutcome<Response>,
+): Promise<CommandResult> {
+  const { db, clock, logger } = dependencies;
+  if (outcome.result !== 'ok') {
+    logger.warn(
+      { commandId, reason: outcome.reason },
+      'Gateway did not confirm the command',
+    );
+    await prepareResultUpdate(db).execute({
+      commandId,
+      result: outcome.result,
+    });
+    return outcome.result;
+  }
+  try {
+    if (outcome.response.commandId !== commandId) {
+      throw new ValidationError(
+        'invalid_value',
+        `Expected commandId ${commandId}, received ${outcome.response.commandId}`,
+      );
+    }
+    assertNotFutureObservation(outcome.response.observedAt, clock.now());
+    return await runTransaction(db, async transaction => {
+      const isConfirmed = await loggedCommand.applyResponse(
+        transaction,
+        outcome.response,
+      );
+      const result = isConfirmed ? 'ok' : 'failed';
+      await prepareResultUpdate(transaction).execute({ commandId, result });
+      return result;
+    });
+  } catch (error) {
+    if (!(error instanceof DomainError)) {
+      throw error;
+    }
+    return recordOutcome(dependencies, loggedCommand, commandId, {
+      result: 'failed',
+      reason: error.message,
+    });
+  }
+}
+
+/** Commits a pending ControlLog row, calls the gateway outside any transaction, then stores the result. */
+export async function executeLoggedCommand<Response extends CommandResponse>(
+  dependencies: ServiceDependencies,
+  { complex, household }: HouseholdScope,
+  loggedCommand: LoggedCommand<Response>,
+): Promise<CommandResult> {
+  const { db, clock, config, realtime } = dependencies;
+  const endpoint = getGatewayEndpoint(dependencies, complex);
+  const row = {
+    id: generateId(),
+    householdId: household.id,
+    occupancyIndex: household.occupancyIndex,
+    target: loggedCommand.target,
+    deviceId: loggedCommand.deviceId ?? null,
+    command: loggedCommand.command,
+    at: clock.now(),
+    userId: null,
+    idempotencyKey: null,
+    automationName: null,
+    chainDepth: 0,
+    ...loggedCommand.origin,
+  };
+  const { rowCount } = await preparePendingInsert(db).execute(row);
+  if (rowCount === 0) {
+    return waitForOriginalResult(dependencies, row);
+  }
+
+  const outcome = await loggedCommand.callGateway(endpoint, {
+    commandId: row.id,
+    building: household.building,
+    unit: household.unit,
+    deadlineAt: new Date(row.at.getTime() + config.gatewayTimeoutMs),
+  });
+  const result = await recordOutcome(
+    dependencies,
+    loggedCommand,
+    row.id,
+    outcome,
+  );
+  if (result !== 'ok') {
+    realtime.emitEvent(`household:${household.id}`, 'command:failed', {});
+  }
+  return result;
+}
