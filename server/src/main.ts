@@ -1,0 +1,31 @@
+import { systemClock } from './clock.ts';
+import { loadEnvironmentFile, parseConfig } from './config.ts';
+import { createServer } from './createServer.ts';
+import { createLogger } from './logger.ts';
+import { createSmtpMailer } from './mailer.ts';
+import { createSocketPushSender } from './realtime/pushSender.ts';
+import { waitForShutdownSignal } from './shutdownSignal.ts';
+
+async function main(): Promise<void> {
+  loadEnvironmentFile();
+  const config = parseConfig(process.env);
+  const logger = createLogger(config.logLevel);
+  const server = createServer({
+    config,
+    logger,
+    clock: systemClock,
+    mailer: createSmtpMailer(config),
+    createPushSender: createSocketPushSender,
+  });
+  const port = await server.start({ cronEnabled: true });
+  logger.info({ host: config.host, port }, 'Server started');
+
+  await waitForShutdownSignal();
+  await server.stop();
+  logger.info('Server stopped');
+}
+
+main().catch((error: unknown) => {
+  createLogger('error').fatal({ err: error }, 'Server failed');
+  process.exit(1);
+});
