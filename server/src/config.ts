@@ -39,7 +39,11 @@ function parseEnvironment<Output>(
   schema: z.ZodType<Output>,
   environment: NodeJS.ProcessEnv,
 ): Output {
-  const result = schema.safeParse(environment);
+  // A blank variable counts as unset, because z.coerce.number() would read it as 0.
+  const variables = Object.entries(environment).filter(([, value]) =>
+    value?.trim(),
+  );
+  const result = schema.safeParse(Object.fromEntries(variables));
   if (!result.success) {
     throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
   }

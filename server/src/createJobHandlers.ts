@@ -26,6 +26,7 @@ import {
   deliverReservation,
 } from './features/visitorCars/deliveries.ts';
 import { closeDueVotes } from './features/votes/closeDueVotes.ts';
+import { deleteAbandonedJobs } from './jobs/deleteAbandonedJobs.ts';
 import type { JobHandlers } from './jobs/JobWorker.ts';
 
 export const crontab = [
@@ -52,6 +53,7 @@ const retentionSteps: PeriodicStep[] = [
   deleteExpiredDeliveries,
   deleteExpiredReceipts,
   deleteExpiredRuns,
+  deleteAbandonedJobs,
   ({ rateLimiter }) => rateLimiter.deleteExpiredCounters(),
 ];
 

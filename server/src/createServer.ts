@@ -14,7 +14,6 @@ import { GatewayClient } from './gateway/GatewayClient.ts';
 import { closeHttpServer } from './http/closeHttpServer.ts';
 import { createHttpApp } from './http/createHttpApp.ts';
 import { RateLimiter } from './http/RateLimiter.ts';
-import { enqueueJob } from './jobs/enqueueJob.ts';
 import { JobWorker } from './jobs/JobWorker.ts';
 import type { Logger } from './logger.ts';
 import type { Mailer } from './mailer.ts';
@@ -83,9 +82,6 @@ export function createServer({
         resolveSocketRooms(dependencies, authorization),
       );
       await jobWorker.start(cronEnabled ? crontab : '');
-      if (cronEnabled) {
-        await enqueueJob(db, 'runScheduler', {});
-      }
       await once(httpServer.listen(config.port, config.host), 'listening');
       return (httpServer.address() as AddressInfo).port;
     },

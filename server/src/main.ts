@@ -18,11 +18,14 @@ async function main(): Promise<void> {
     createPushSender: createSocketPushSender,
   });
   const port = await server.start({ cronEnabled: true });
+  const shutdownSignal = waitForShutdownSignal();
   logger.info({ host: config.host, port }, 'Server started');
 
-  await waitForShutdownSignal();
+  await shutdownSignal;
   await server.stop();
   logger.info('Server stopped');
+  // After a database outage, retry timers of cron and the Socket.IO adapter can outlive stop().
+  process.exit();
 }
 
 main().catch((error: unknown) => {

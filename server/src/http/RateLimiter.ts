@@ -1,4 +1,4 @@
-import { getTableName, lt } from 'drizzle-orm';
+import { and, eq, getTableName, gt, lt, sql } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Database } from '../db/database.ts';
 import { RateLimitError } from '../errors.ts';
@@ -31,7 +31,12 @@ export class RateLimiter {
   }
 
   async refundAttempt(limit: RateLimit, key: string): Promise<void> {
-    await this.createLimiter(limit).reward(computeHash(key));
+    // Not reward(): after a reset, that creates a negative counter, which allows an extra attempt.
+    const counterKey = this.createLimiter(limit).getKey(computeHash(key));
+    await this.db
+      .update(rateLimits)
+      .set({ points: sql`${rateLimits.points} - 1` })
+      .where(and(eq(rateLimits.key, counterKey), gt(rateLimits.points, 0)));
   }
 
   async resetAttempts(limit: RateLimit, key: string): Promise<void> {

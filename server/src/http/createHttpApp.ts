@@ -1,14 +1,10 @@
-import express, {
-  type Express,
-  type Request,
-  type Response,
-  type Router,
-} from 'express';
+import express, { type Express, type Response, type Router } from 'express';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import type { ServiceDependencies } from '../dependencies.ts';
 import { NotFoundError } from '../errors.ts';
 import { createErrorMiddleware } from './errorMiddleware.ts';
+import { serializeRequest } from './serializeRequest.ts';
 
 export function createHttpApp(
   dependencies: ServiceDependencies,
@@ -24,9 +20,8 @@ export function createHttpApp(
     pinoHttp({
       logger,
       wrapSerializers: false,
-      // Headers carry session tokens and query strings carry image signatures, so neither is logged.
       serializers: {
-        req: ({ method, path }: Request) => ({ method, path }),
+        req: serializeRequest,
         res: ({ statusCode }: Response) => ({ statusCode }),
       },
     }),

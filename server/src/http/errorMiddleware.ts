@@ -12,6 +12,7 @@ import {
   type ErrorBody,
 } from '../errors.ts';
 import type { Logger } from '../logger.ts';
+import { serializeRequest } from './serializeRequest.ts';
 
 const statusByErrorClass = [
   [UnauthenticatedError, 401],
@@ -48,7 +49,7 @@ function buildErrorResponse(error: unknown): {
       },
     };
   }
-  if (expressStatus < 500) {
+  if (expressStatus >= 400 && expressStatus < 500) {
     return {
       status: 400,
       body: {
@@ -77,7 +78,7 @@ export function createErrorMiddleware(logger: Logger): ErrorRequestHandler {
     const { status, body } = buildErrorResponse(error);
     if (status >= 500) {
       logger.error(
-        { err: error, method: request.method, path: request.path },
+        { err: error, ...serializeRequest(request) },
         'Request failed',
       );
     }

@@ -1,15 +1,10 @@
-import {
-  Logger as WorkerLogger,
-  parseCrontab,
-  run,
-  type Runner,
-  type Task,
-} from 'graphile-worker';
+import { parseCrontab, type Task, type TaskList } from 'graphile-worker';
 import type pg from 'pg';
 import type { Config } from '../config.ts';
-import { createPool } from '../db/database.ts';
+import { createDatabase, createPool } from '../db/database.ts';
 import type { Logger } from '../logger.ts';
-import type { JobPayloads } from './enqueueJob.ts';
+import { enqueueJob, jobPriorities, type JobPayloads } from './enqueueJob.ts';
+import { JobRunner } from './JobRunner.ts';
 
 /** `shutdownSignal` aborts when the server stops; a long job then starts no further work. */
 export type JobHandlers = {
@@ -19,9 +14,21 @@ export type JobHandlers = {
   ) => Promise<void> | void;
 };
 
+type JobName = keyof JobPayloads;
+
+/** These have their own worker slots, because any number of them can wait for one gateway. */
+const gatewayJobNames: JobName[] = [
+  'pollGateway',
+  'syncHousehold',
+  'deliverVisitorCar',
+];
+
+/** Each of the two runners holds one connection for LISTEN. */
+const minPoolSize = 3;
+
 export class JobWorker {
   private readonly pool: pg.Pool;
-  private runner?: Runner;
+  private runners: JobRunner[] = [];
 
   constructor(
     private readonly config: Config,
@@ -30,43 +37,66 @@ export class JobWorker {
   ) {
     this.pool = createPool(
       config.databaseUrl,
-      config.workerConcurrency,
+      Math.max(config.workerConcurrency, minPoolSize),
       logger,
     );
   }
 
+  /** With a crontab, the scheduler also runs at the start and after each database outage. */
   async start(crontab: string): Promise<void> {
-    const tasks = Object.entries(this.handlers).map(
-      ([jobName, handleJob]): [string, Task] => [
-        jobName,
-        async (payload, { abortSignal }) => {
-          try {
-            // enqueueJob type-checks the payload against the job name.
-            await handleJob(payload as never, abortSignal);
-          } catch (error) {
-            // Not rethrown: graphile-worker would keep the payload and the unredacted message.
-            this.logger.error({ err: error, jobName }, 'Job failed');
-          }
-        },
-      ],
+    const otherJobNames = (Object.keys(this.handlers) as JobName[]).filter(
+      jobName => !gatewayJobNames.includes(jobName),
     );
-    this.runner = await run({
-      pgPool: this.pool,
-      taskList: Object.fromEntries(tasks),
-      parsedCronItems: parseCrontab(crontab),
-      concurrency: this.config.workerConcurrency,
-      noHandleSignals: true,
-      gracefulShutdownAbortTimeout: 1,
-      logger: new WorkerLogger(() => (level, message) => {
-        this.logger[['error', 'warning'].includes(level) ? 'warn' : 'debug'](
-          message,
-        );
-      }),
-    });
+    const mainRunner = this.createRunner(otherJobNames, crontab);
+    if (crontab) {
+      mainRunner.on('connected', () => this.enqueueScheduler());
+    }
+    this.runners = [this.createRunner(gatewayJobNames, ''), mainRunner];
+    for (const runner of this.runners) {
+      await runner.start();
+    }
   }
 
   async stop(): Promise<void> {
-    await this.runner?.stop();
+    await Promise.all(this.runners.map(runner => runner.stop()));
     await this.pool.end();
+  }
+
+  private createRunner(jobNames: JobName[], crontab: string): JobRunner {
+    const taskList: TaskList = Object.fromEntries(
+      jobNames.map(jobName => [jobName, this.createTask(jobName)]),
+    );
+    return new JobRunner(
+      {
+        pgPool: this.pool,
+        taskList,
+        parsedCronItems: parseCrontab(crontab),
+        concurrency: this.config.workerConcurrency,
+      },
+      this.logger,
+    );
+  }
+
+  private createTask(jobName: JobName): Task {
+    return async (payload, { abortSignal }) => {
+      try {
+        // enqueueJob type-checks the payload against the job name.
+        await this.handlers[jobName](payload as never, abortSignal);
+      } catch (error) {
+        // Not rethrown: graphile-worker would keep the payload and the unredacted message.
+        this.logger.error({ err: error, jobName }, 'Job failed');
+      }
+    };
+  }
+
+  private enqueueScheduler(): void {
+    enqueueJob(
+      createDatabase(this.pool),
+      'runScheduler',
+      {},
+      { priority: jobPriorities.high },
+    ).catch((error: unknown) =>
+      this.logger.warn({ err: error }, 'Enqueuing runScheduler failed'),
+    );
   }
 }

@@ -17,9 +17,10 @@ function isListenerClient(client: pg.PoolClient): boolean {
 export class AdapterConnection extends EventEmitter<{
   listening: [];
   messagesLost: [];
+  queryFailed: [];
 }> {
   private readonly pool: pg.Pool;
-  private readonly listenerClients = new Set<pg.PoolClient>();
+  private listenerClient?: pg.PoolClient;
 
   constructor(
     databaseUrl: string,
@@ -29,13 +30,16 @@ export class AdapterConnection extends EventEmitter<{
     this.pool = createPool(databaseUrl, poolSize, logger);
     this.pool.setMaxListeners(0);
     this.pool.on('connect', client => this.monitorClient(client));
-    this.pool.on('release', (_error, client) =>
-      this.listenerClients.delete(client),
-    );
+    this.pool.on('release', (_error, client) => {
+      client.removeAllListeners('notification');
+      if (client === this.listenerClient) {
+        this.listenerClient = undefined;
+      }
+    });
   }
 
   get isListening(): boolean {
-    return this.listenerClients.size > 0;
+    return this.listenerClient !== undefined;
   }
 
   createAdapter() {
@@ -45,6 +49,7 @@ export class AdapterConnection extends EventEmitter<{
         if (!this.pool.ending) {
           this.logger.warn({ err: error }, 'Socket.IO adapter query failed');
           this.emit('messagesLost');
+          this.emit('queryFailed');
         }
       },
     });
@@ -57,20 +62,35 @@ export class AdapterConnection extends EventEmitter<{
   }
 
   async close(): Promise<void> {
-    this.listenerClients.forEach(client => client.release(true));
+    this.closeListener();
     await this.pool.end();
+  }
+
+  /** Closes the LISTEN connection without making the adapter reconnect. */
+  private closeListener(): void {
+    this.listenerClient?.removeAllListeners('end').release(true);
+  }
+
+  private replaceListener(client: pg.PoolClient): void {
+    // The adapter reconnects twice if a connection closes during LISTEN, which would duplicate messages.
+    this.closeListener();
+    this.listenerClient = client;
+    if (this.pool.ending) {
+      this.closeListener();
+    } else {
+      this.emit('listening');
+    }
   }
 
   private monitorClient(client: pg.PoolClient): void {
     // On the listener client, 'drain' follows the completion of the LISTEN statement.
     client.on('drain', () => {
-      if (isListenerClient(client)) {
-        this.listenerClients.add(client);
-        this.emit('listening');
+      if (isListenerClient(client) && client !== this.listenerClient) {
+        this.replaceListener(client);
       }
     });
     client.on('end', () => {
-      if (this.listenerClients.has(client)) {
+      if (isListenerClient(client)) {
         // The adapter reconnects without releasing the closed client, which would leak a pool slot.
         client.release(true);
         this.emit('messagesLost');

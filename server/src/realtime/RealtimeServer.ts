@@ -15,8 +15,11 @@ export interface SocketRooms {
 
 type RoomResolver = (authorization: unknown) => Promise<SocketRooms>;
 
+const lossReportDelayMs = 500;
+
 export class RealtimeServer {
   private isAcceptingConnections = true;
+  private lossReportTimer?: NodeJS.Timeout;
   private readonly io = new Server({
     transports: ['websocket'],
     serveClient: false,
@@ -41,6 +44,8 @@ export class RealtimeServer {
     this.adapterConnection.on('messagesLost', () =>
       this.closeLocalTransports(),
     );
+    this.io.on('messagesLost', () => this.closeLocalTransports());
+    this.adapterConnection.on('queryFailed', () => this.scheduleLossReport());
     this.io.adapter(this.adapterConnection.createAdapter());
     await once(this.adapterConnection, 'listening');
 
@@ -66,6 +71,7 @@ export class RealtimeServer {
 
   async stop(): Promise<void> {
     await this.io.close();
+    clearTimeout(this.lossReportTimer);
     await this.adapterConnection.close();
   }
 
@@ -92,6 +98,14 @@ export class RealtimeServer {
   rejectConnections(): void {
     this.isAcceptingConnections = false;
     this.io.engine.close();
+  }
+
+  /** Tells the other instances that they missed a message. A report that fails schedules the next one. */
+  private scheduleLossReport(): void {
+    this.lossReportTimer ??= setTimeout(() => {
+      this.lossReportTimer = undefined;
+      this.io.serverSideEmit('messagesLost');
+    }, lossReportDelayMs);
   }
 
   private closeLocalTransports(): void {

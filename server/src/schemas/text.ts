@@ -5,22 +5,37 @@ import { describeIssue } from './parseInput.ts';
 const invisibleCharacterPattern =
   /[\s\p{Cc}\p{Default_Ignorable_Code_Point}]/gu;
 
+// 30 is the limit of Unicode's Stream-Safe Text Format.
+const excessCombiningMarkPattern =
+  /([\p{M}\p{Grapheme_Extend}]{30})[\p{M}\p{Grapheme_Extend}]+/gu;
+
+/** Shortens each run of combining marks first, because normalize() sorts a run in quadratic time. */
+export function normalizeUnicode(
+  text: string,
+  form: 'NFC' | 'NFKC' | 'NFKD',
+): string {
+  return text
+    .toWellFormed()
+    .replace(excessCombiningMarkPattern, '$1')
+    .normalize(form);
+}
+
 export function countCodePoints(text: string): number {
   return [...text].length;
 }
 
 /** For values that are compared, not displayed: folds full-width forms and removes all whitespace. */
 export function normalizeIdentifier(text: string): string {
-  return text
-    .toWellFormed()
-    .normalize('NFKD')
-    .replace(invisibleCharacterPattern, '')
-    .normalize('NFC');
+  const visibleText = normalizeUnicode(text, 'NFKD').replace(
+    invisibleCharacterPattern,
+    '',
+  );
+  return normalizeUnicode(visibleText, 'NFC');
 }
 
 // NFC, not NFKC: NFKC would rewrite standalone jamo such as ㅋㅋ.
 function normalizeText(text: string): string {
-  return text.toWellFormed().normalize('NFC').replace(/\r\n?/g, '\n').trim();
+  return normalizeUnicode(text, 'NFC').replace(/\r\n?/g, '\n').trim();
 }
 
 interface TextOptions {

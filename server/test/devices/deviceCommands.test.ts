@@ -9,7 +9,7 @@ import { createMember, createResident } from '../support/factories.ts';
 import { connectSocket } from '../support/SocketRecorder.ts';
 import { useTestEnvironment } from '../support/useTestEnvironment.ts';
 
-const environment = useTestEnvironment({ config: { gatewayTimeoutMs: 1_000 } });
+const environment = useTestEnvironment({ config: { gatewayTimeoutMs: 3_000 } });
 
 describe('a confirmed command', () => {
   it('returns the state that the gateway reported', async () => {

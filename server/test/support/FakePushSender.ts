@@ -12,17 +12,26 @@ export class FakePushSender implements PushSender {
   /** Includes the attempts that failed. */
   messages: RecordedPush[] = [];
   readonly failingTokens = new Set<string>();
+  private readonly barriers = new Map<PushData['type'], Promise<void>>();
 
-  send(
+  async send(
     token: string,
     title: string,
     body: string,
     data: PushData,
   ): Promise<void> {
     this.messages.push({ token, title, body, data });
-    return this.failingTokens.has(token)
-      ? Promise.reject(new Error('Token is in FakePushSender.failingTokens'))
-      : Promise.resolve();
+    await this.barriers.get(data.type);
+    if (this.failingTokens.has(token)) {
+      throw new Error('Token is in FakePushSender.failingTokens');
+    }
+  }
+
+  /** Sends of this type stay in progress until the returned function is called. */
+  blockSends(type: PushData['type']): () => void {
+    let releaseSends = () => {};
+    this.barriers.set(type, new Promise(resolve => { releaseSends = resolve; }));
+    return releaseSends;
   }
 
   getMessagesFor({ pushToken }: { pushToken: string }): RecordedPush[] {

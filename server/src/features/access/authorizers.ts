@@ -1,3 +1,4 @@
+import { normalizeClientAddress } from '../../http/clientAddress.ts';
 import type { Authorizer } from '../../http/routeDefinition.ts';
 import { assertFeatureAvailable } from '../complexes/availability.ts';
 import type { FeatureKey } from '../complexes/schemas.ts';
@@ -24,7 +25,7 @@ function createAuthorizer<Caller>(
 export const allowAnonymous: Authorizer<AnonymousCaller> = (
   _dependencies,
   request,
-) => Promise.resolve({ ipAddress: request.ip ?? '' });
+) => Promise.resolve({ ipAddress: normalizeClientAddress(request.ip ?? '') });
 
 /** Accepts outdated consent, so that a user who declines can still sign out or delete the account. */
 export const requireSession = createAuthorizer(user => user);

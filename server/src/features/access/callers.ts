@@ -3,6 +3,7 @@ import type { HouseholdScope } from '../households/households.ts';
 import type { Household, Membership } from '../households/tables.ts';
 
 export interface AnonymousCaller {
+  /** For IPv6, the /64 prefix. */
   ipAddress: string;
 }
 

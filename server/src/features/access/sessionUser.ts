@@ -73,13 +73,17 @@ async function loadSessionUser(
       .where(eq(sessions.id, session.sessionId));
   }
   const residentRow = rows.find(row => row.household);
+  const { complex } = residentRow ?? session;
   return {
     sessionId: session.sessionId,
     userId: session.userId,
     pushToken: session.pushToken,
     hasCurrentConsent: session.hasCurrentConsent,
-    isManager: rows.some(row => row.membership?.role === 'manager'),
-    complex: session.complex,
+    isManager: rows.some(
+      row =>
+        row.membership?.role === 'manager' && row.complex?.id === complex?.id,
+    ),
+    complex,
     household: residentRow?.household ?? null,
     membership: residentRow?.membership ?? null,
   };

@@ -2,7 +2,7 @@ import {
   hash as hashPassword,
   verify as verifyPassword,
 } from '@node-rs/argon2';
-import { eq } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import { getSingleRow, runTransaction } from '../../db/database.ts';
 import type { ServiceDependencies } from '../../dependencies.ts';
 import { FieldValidationError } from '../../errors.ts';
@@ -12,6 +12,16 @@ import { users, type User } from '../users/tables.ts';
 import { passwordChecksPerUser } from './rateLimits.ts';
 import type { PasswordChange } from './schemas.ts';
 
+class InvalidPasswordError extends FieldValidationError {
+  constructor() {
+    super(
+      'currentPassword',
+      'invalid_password',
+      'currentPassword is incorrect',
+    );
+  }
+}
+
 export async function checkCurrentPassword(
   { rateLimiter }: ServiceDependencies,
   user: User,
@@ -19,11 +29,7 @@ export async function checkCurrentPassword(
 ): Promise<void> {
   await rateLimiter.consumeAttempt(passwordChecksPerUser, user.id);
   if (!(await verifyPassword(user.passwordHash, currentPassword))) {
-    throw new FieldValidationError(
-      'currentPassword',
-      'invalid_password',
-      'currentPassword is incorrect',
-    );
+    throw new InvalidPasswordError();
   }
 }
 
@@ -44,10 +50,18 @@ export async function changePassword(
   await checkCurrentPassword(dependencies, user, currentPassword);
   const passwordHash = await hashPassword(newPassword);
   await runTransaction(db, async transaction => {
-    await transaction
+    // Another request can have replaced the verified hash. Only a retry of that request may proceed.
+    const isStillVerified = or(
+      eq(users.passwordHash, user.passwordHash),
+      eq(users.passwordChangeKey, idempotencyKey),
+    );
+    const { rowCount } = await transaction
       .update(users)
       .set({ passwordHash, passwordChangeKey: idempotencyKey })
-      .where(eq(users.id, userId));
+      .where(and(eq(users.id, userId), isStillVerified));
+    if (rowCount === 0) {
+      throw new InvalidPasswordError();
+    }
     await revokeUserSessions(realtime, transaction, {
       userId,
       exceptSessionId: sessionId,

@@ -80,7 +80,7 @@ export function resetPassword(
     async (transaction, passwordHash) => {
       const [user] = await transaction
         .update(users)
-        .set({ passwordHash })
+        .set({ passwordHash, passwordChangeKey: null })
         .where(eq(users.authSubject, input.email))
         .returning();
       if (user) {

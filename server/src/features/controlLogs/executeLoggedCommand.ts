@@ -3,6 +3,7 @@ import { generateId } from '../../db/columns.ts';
 import {
   definePreparedQuery,
   runTransaction,
+  type Database,
   type Transaction,
 } from '../../db/database.ts';
 import type { ServiceDependencies } from '../../dependencies.ts';
@@ -18,8 +19,13 @@ import {
 } from '../../gateway/protocol.ts';
 import type { DeviceState } from '../../schemas/state.ts';
 import { getGatewayEndpoint } from '../complexes/gatewayEndpoint.ts';
-import type { HouseholdScope } from '../households/households.ts';
+import {
+  lockOccupancy,
+  type HouseholdScope,
+} from '../households/households.ts';
+import type { Household } from '../households/tables.ts';
 import { waitForOriginalResult } from './duplicateCommands.ts';
+import { insertPendingLog, type PendingLog } from './insertPendingLog.ts';
 import type { CommandResult, CommandTarget } from './schemas.ts';
 import { controlLogs } from './tables.ts';
 
@@ -32,6 +38,8 @@ interface LoggedCommand<Response> {
   target: CommandTarget;
   deviceId?: string;
   command: DeviceState;
+  /** Called under the household lock. If true, the result is `ok` without a log row or a gateway call. */
+  isRedundant?(transaction: Transaction): Promise<boolean>;
   callGateway(
     endpoint: GatewayEndpoint,
     request: CommandRequest,
@@ -39,28 +47,6 @@ interface LoggedCommand<Response> {
   /** Stores what the gateway reported. Returns whether that is the state that the command requested. */
   applyResponse(transaction: Transaction, response: Response): Promise<boolean>;
 }
-
-const preparePendingInsert = definePreparedQuery(executor =>
-  executor
-    .insert(controlLogs)
-    .values({
-      id: sql.placeholder('id'),
-      householdId: sql.placeholder('householdId'),
-      occupancyIndex: sql.placeholder('occupancyIndex'),
-      target: sql.placeholder('target'),
-      deviceId: sql.placeholder('deviceId'),
-      userId: sql.placeholder('userId'),
-      source: sql.placeholder('source'),
-      automationName: sql.placeholder('automationName'),
-      chainDepth: sql.placeholder('chainDepth'),
-      command: sql.placeholder('command'),
-      idempotencyKey: sql.placeholder('idempotencyKey'),
-      at: sql.placeholder('at'),
-      result: 'pending',
-    })
-    .onConflictDoNothing()
-    .prepare('insert_pending_control_log'),
-);
 
 const prepareResultUpdate = definePreparedQuery(executor =>
   executor
@@ -74,6 +60,23 @@ const prepareResultUpdate = definePreparedQuery(executor =>
     )
     .prepare('update_control_log_result'),
 );
+
+async function registerCommand<Response>(
+  db: Database,
+  household: Household,
+  loggedCommand: LoggedCommand<Response>,
+  row: PendingLog,
+): Promise<'inserted' | 'duplicate' | 'redundant'> {
+  if (!loggedCommand.isRedundant) {
+    return insertPendingLog(db, row);
+  }
+  return runTransaction(db, async transaction => {
+    await lockOccupancy(transaction, household);
+    return (await loggedCommand.isRedundant?.(transaction))
+      ? 'redundant'
+      : insertPendingLog(transaction, row);
+  });
+}
 
 async function recordOutcome<Response extends CommandResponse>(
   dependencies: ServiceDependencies,
@@ -143,8 +146,11 @@ export async function executeLoggedCommand<Response extends CommandResponse>(
     chainDepth: 0,
     ...loggedCommand.origin,
   };
-  const { rowCount } = await preparePendingInsert(db).execute(row);
-  if (rowCount === 0) {
+  const status = await registerCommand(db, household, loggedCommand, row);
+  if (status === 'redundant') {
+    return 'ok';
+  }
+  if (status === 'duplicate') {
     return waitForOriginalResult(dependencies, row);
   }
 

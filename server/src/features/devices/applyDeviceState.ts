@@ -7,7 +7,11 @@ import { recordWallpadChange } from '../controlLogs/controlLogs.ts';
 import { parseReportedState } from '../drivers/capabilityValues.ts';
 import { resolveCapabilities } from '../drivers/resolveCapabilities.ts';
 import type { HouseholdScope } from '../households/households.ts';
-import { buildDevice, lockDeviceRow } from './deviceQueries.ts';
+import {
+  buildDevice,
+  isDeviceVisible,
+  lockDeviceRow,
+} from './deviceQueries.ts';
 import { devices, type DeviceRow } from './tables.ts';
 
 export interface DeviceObservation {
@@ -120,7 +124,9 @@ export async function applyDeviceState(
   if (updatedRow) {
     await prepareDeviceUpdate(transaction).execute(updatedRow);
   }
-  if (source !== 'sync') {
+  // The state of a hidden appliance is stored, so that it is current when the feature is added.
+  const isVisibleUpdate = updatedRow && isDeviceVisible(row, scope.complex);
+  if (isVisibleUpdate && source !== 'sync') {
     await recordStateChange(dependencies, transaction, scope, {
       previousRow,
       row,
@@ -128,7 +134,7 @@ export async function applyDeviceState(
     });
   }
   // A command response always emits, because the event also tells clients that its log row is final.
-  if (updatedRow || source === 'commandResponse') {
+  if (isVisibleUpdate || source === 'commandResponse') {
     const { id, state, online, updatedAt, version } = buildDevice(
       row,
       scope.complex,

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { and, eq, isNull, notInArray } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import type { ServiceDependencies } from '../../dependencies.ts';
@@ -18,7 +19,8 @@ export async function upsertDevice(
 ): Promise<void> {
   const { externalId, online, observedAt } = device;
   const householdId = scope.household.id;
-  const state = parseReportedState(resolveCapabilities(device), device.state);
+  const capabilities = resolveCapabilities(device);
+  const state = parseReportedState(capabilities, device.state);
   const description = {
     driver: device.driver,
     capabilities: device.capabilities ?? null,
@@ -50,13 +52,17 @@ export async function upsertDevice(
       .set({ ...description, removedAt: null })
       .where(eq(devices.id, row.id));
   }
+  const hasSameCapabilities = isDeepStrictEqual(
+    resolveCapabilities(row),
+    capabilities,
+  );
   await applyDeviceState(dependencies, transaction, scope, {
     source: 'sync',
     externalId,
     online,
     observedAt,
-    // The state of an offline device is not current, so it must not advance updatedAt.
-    state: online ? state : undefined,
+    // The state of an offline device is not current, so the stored one stays while it fits the capabilities.
+    state: !online && hasSameCapabilities ? undefined : state,
   });
 }
 

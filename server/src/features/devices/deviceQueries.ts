@@ -34,7 +34,7 @@ const prepareDeviceLock = definePreparedQuery(executor =>
     .prepare('lock_device'),
 );
 
-function isDeviceVisible(row: DeviceRow, complex: Complex): boolean {
+export function isDeviceVisible(row: DeviceRow, complex: Complex): boolean {
   return (
     !row.removedAt &&
     (drivers[row.driver].kind !== 'appliance' ||

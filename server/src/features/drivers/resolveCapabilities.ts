@@ -66,6 +66,13 @@ export function resolveCapabilities({
   if (!declarations) {
     return driverCapabilities;
   }
+  const keys = declarations.map(({ key }) => key);
+  if (new Set(keys).size < keys.length) {
+    throw new ValidationError(
+      'invalid_value',
+      `capabilities (${keys.join(', ')}) must not repeat a key`,
+    );
+  }
   return declarations.map(declaration => {
     const capability = getCapability(driverCapabilities, declaration.key);
     switch (capability.type) {

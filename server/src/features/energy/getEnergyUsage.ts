@@ -16,16 +16,14 @@ function compareReadings(
   reading: EnergyReading | null,
   earlierReading: EnergyReading | null,
 ): EnergyComparison {
-  const isComparable =
-    reading &&
-    earlierReading &&
-    earlierReading.amount > 0 &&
-    reading.unit === earlierReading.unit;
+  const isComparable = reading && reading.unit === earlierReading?.unit;
+  const changePercent = isComparable
+    ? Math.round((reading.amount / earlierReading.amount - 1) * 100)
+    : null;
   return {
     reading: earlierReading,
-    changePercent: isComparable
-      ? Math.round((reading.amount / earlierReading.amount - 1) * 100)
-      : null,
+    // An earlier amount of 0, or a rounding residue such as 1e-15, gives no usable percentage.
+    changePercent: Number.isSafeInteger(changePercent) ? changePercent : null,
   };
 }
 

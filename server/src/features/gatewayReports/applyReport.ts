@@ -90,6 +90,10 @@ export async function applyReport(
           ? 'parcel'
           : featureKeyByEventType[report.type],
       );
+      if (report.type === 'vehicleEntry') {
+        // An entry changes a reservation's status, as a concurrent cancellation does.
+        await lockOccupancy(transaction, household);
+      }
       return applyEventReport(dependencies, transaction, household.id, report);
   }
 }

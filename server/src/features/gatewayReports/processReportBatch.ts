@@ -1,4 +1,5 @@
 import { lt } from 'drizzle-orm';
+import { z } from 'zod';
 import { subtractDuration } from '../../clock.ts';
 import { runTransaction } from '../../db/database.ts';
 import { isTransientDatabaseError } from '../../db/transientErrors.ts';
@@ -14,6 +15,7 @@ import { normalizeBuilding, normalizeUnit } from '../households/address.ts';
 import { hasAddress } from '../households/households.ts';
 import { households } from '../households/tables.ts';
 import { applyReport } from './applyReport.ts';
+import { correctEventTime } from './correctEventTime.ts';
 import {
   gatewayReportSchema,
   type BatchResult,
@@ -23,6 +25,16 @@ import { reportReceipts } from './tables.ts';
 
 const receiptRetention = { days: 7 };
 const reportIdSchema = reportBaseSchema.pick({ id: true });
+const emergencyTypeSchema = z.object({ type: z.literal('emergency') });
+
+/** Returns [index, input] pairs. A backlog of other reports must not delay an emergency. */
+function sortEmergenciesFirst(inputs: unknown[]): [number, unknown][] {
+  const getRank = (input: unknown) =>
+    emergencyTypeSchema.safeParse(input).success ? 0 : 1;
+  return [...inputs.entries()].sort(
+    ([, first], [, second]) => getRank(first) - getRank(second),
+  );
+}
 
 async function processReport(
   dependencies: ServiceDependencies,
@@ -74,19 +86,22 @@ async function processReport(
   });
 }
 
-/** Applies each report in its own transaction, in order. */
+/** Applies each report in its own transaction: the emergencies, then the others in order. */
 export async function processReportBatch(
   dependencies: ServiceDependencies,
   complex: Complex,
   inputs: unknown[],
 ): Promise<BatchResult> {
   const rejected: BatchResult['rejected'] = [];
-  for (const [index, input] of inputs.entries()) {
+  for (const [index, input] of sortEmergenciesFirst(inputs)) {
     try {
       await processReport(
         dependencies,
         complex,
-        parseInput(gatewayReportSchema, input),
+        correctEventTime(
+          parseInput(gatewayReportSchema, input),
+          dependencies.clock.now(),
+        ),
       );
     } catch (error) {
       if (isTransientDatabaseError(error)) {
@@ -109,6 +124,7 @@ export async function processReportBatch(
       }
     }
   }
+  rejected.sort((first, second) => first.index - second.index);
   return { acceptedCount: inputs.length - rejected.length, rejected };
 }
 

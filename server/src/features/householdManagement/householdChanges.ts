@@ -10,12 +10,26 @@ import {
   hashRegistrationCode,
   linkAttemptsPerUnit,
 } from '../households/registrationCodes.ts';
-import { households } from '../households/tables.ts';
+import { households, type Household } from '../households/tables.ts';
 import {
   lockHouseholdExclusively,
   terminateOccupancy,
 } from '../occupancy/terminateOccupancy.ts';
 import { getManagedHousehold } from './householdQueries.ts';
+
+/** Only the hash of a code is stored, so a retry derives the same code again from its key. */
+function deriveRegistrationCode(
+  serverSecret: string,
+  { id, occupancyIndex }: Household,
+  idempotencyKey: string,
+): string {
+  const digest = computeKeyedHash(serverSecret, 'reissuedCode', [
+    id,
+    String(occupancyIndex),
+    idempotencyKey,
+  ]);
+  return formatSixDigitCode(Number.parseInt(digest.slice(0, 12), 16));
+}
 
 export async function reissueRegistrationCode(
   dependencies: ServiceDependencies,
@@ -24,27 +38,24 @@ export async function reissueRegistrationCode(
   idempotencyKey: string,
 ): Promise<{ registrationCode: string }> {
   const { db, clock, config, rateLimiter } = dependencies;
-  const household = await getManagedHousehold(
+  const managedHousehold = await getManagedHousehold(
     dependencies,
     manager,
     householdId,
   );
-  // Only the hash of a code is stored, so a retry derives the same code again from its key.
-  const digest = computeKeyedHash(config.serverSecret, 'reissuedCode', [
-    householdId,
-    String(household.occupancyIndex),
-    idempotencyKey,
-  ]);
-  const registrationCode = formatSixDigitCode(
-    Number.parseInt(digest.slice(0, 12), 16),
-  );
-  const registrationCodeHash = hashRegistrationCode(
-    config.serverSecret,
-    household,
-    registrationCode,
-  );
-  if (registrationCodeHash !== household.registrationCodeHash) {
-    await runTransaction(db, async transaction => {
+  const registrationCode = await runTransaction(db, async transaction => {
+    const household = await lockHouseholdExclusively(transaction, householdId);
+    const derivedCode = deriveRegistrationCode(
+      config.serverSecret,
+      household,
+      idempotencyKey,
+    );
+    const registrationCodeHash = hashRegistrationCode(
+      config.serverSecret,
+      household,
+      derivedCode,
+    );
+    if (registrationCodeHash !== household.registrationCodeHash) {
       await transaction
         .update(households)
         .set({ registrationCodeHash })
@@ -53,11 +64,12 @@ export async function reissueRegistrationCode(
         action: 'household.reissueCode',
         targetId: householdId,
       });
-    });
-  }
+    }
+    return derivedCode;
+  });
   await rateLimiter.resetAttempts(
     linkAttemptsPerUnit,
-    getAddressKey(household),
+    getAddressKey(managedHousehold),
   );
   return { registrationCode };
 }

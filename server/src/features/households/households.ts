@@ -16,6 +16,15 @@ export interface HouseholdScope {
   household: Household;
 }
 
+export class OccupancyTerminatedError extends ForbiddenError {
+  constructor(householdId: string) {
+    super(
+      'membership_required',
+      `Occupancy of household ${householdId} was terminated`,
+    );
+  }
+}
+
 export const isCurrentMembership = ne(memberships.status, 'removed');
 
 export function hasAddress({
@@ -49,10 +58,7 @@ export async function lockOccupancy(
     )
     .for('no key update');
   if (rows.length === 0) {
-    throw new ForbiddenError(
-      'membership_required',
-      `Occupancy of household ${household.id} was terminated`,
-    );
+    throw new OccupancyTerminatedError(household.id);
   }
 }
 
@@ -66,21 +72,29 @@ export function selectCurrentMemberships(
     .where(and(eq(memberships.householdId, householdId), isCurrentMembership));
 }
 
-/** Locks the user before a membership in complexId is added. An account belongs to one complex at a time. */
-export async function lockUserMemberships(
+/** Returns the user's current memberships. None can be added until the transaction ends. */
+export async function lockUser(
   transaction: Transaction,
   userId: string,
-  complexId: string,
 ): Promise<Membership[]> {
   await transaction
     .select({ id: users.id })
     .from(users)
     .where(eq(users.id, userId))
     .for('no key update');
-  const rows = await transaction
+  return transaction
     .select()
     .from(memberships)
     .where(and(eq(memberships.userId, userId), isCurrentMembership));
+}
+
+/** Locks the user before a membership in complexId is added. An account belongs to one complex at a time. */
+export async function lockUserMemberships(
+  transaction: Transaction,
+  userId: string,
+  complexId: string,
+): Promise<Membership[]> {
+  const rows = await lockUser(transaction, userId);
   if (rows.some(membership => membership.complexId !== complexId)) {
     throw new ConflictError(
       'complex_mismatch',

@@ -95,8 +95,13 @@ export async function markNoticeRead(
   noticeId: string,
 ): Promise<void> {
   const notice = await getNotice(dependencies, member, noticeId);
-  await dependencies.db
+  const { rowCount } = await dependencies.db
     .insert(noticeReads)
     .values({ noticeId: notice.id, userId: member.userId })
     .onConflictDoNothing();
+  if (rowCount === 1) {
+    dependencies.realtime.emitEvent(`user:${member.userId}`, 'notice:changed', {
+      noticeId,
+    });
+  }
 }

@@ -4,7 +4,11 @@ import { ConflictError } from '../../errors.ts';
 import type { SessionUser } from '../access/callers.ts';
 import { reloadAccount } from '../account/account.ts';
 import type { Account } from '../account/schemas.ts';
-import { selectCurrentMemberships } from '../households/households.ts';
+import { getComplex } from '../complexes/complexes.ts';
+import {
+  lockUser,
+  selectCurrentMemberships,
+} from '../households/households.ts';
 import { endMembership } from '../members/memberChanges.ts';
 import {
   lockHouseholdExclusively,
@@ -15,17 +19,18 @@ import {
 export async function endResidency(
   dependencies: ServiceDependencies,
   transaction: Transaction,
-  user: SessionUser,
+  { userId }: SessionUser,
   confirmMoveOut: boolean,
 ): Promise<void> {
-  const { userId, complex } = user;
-  if (!complex || !user.household) {
+  // Read under the lock, because the user can have linked a household since the request was authorised.
+  const userMemberships = await lockUser(transaction, userId);
+  const householdId = userMemberships.find(
+    membership => membership.householdId,
+  )?.householdId;
+  if (!householdId) {
     return;
   }
-  const household = await lockHouseholdExclusively(
-    transaction,
-    user.household.id,
-  );
+  const household = await lockHouseholdExclusively(transaction, householdId);
   const memberships = await selectCurrentMemberships(transaction, household.id);
   const ownMembership = memberships.find(
     membership => membership.userId === userId,
@@ -53,6 +58,7 @@ export async function endResidency(
       `confirmMoveOut must be true for the last active member of household ${household.id}`,
     );
   }
+  const complex = await getComplex(transaction, household.complexId);
   await terminateOccupancy(dependencies, transaction, { complex, household });
 }
 

@@ -73,8 +73,13 @@ export async function revokeUserSessions(
 export async function deleteExpiredSessions({
   db,
   clock,
+  realtime,
 }: ServiceDependencies): Promise<void> {
-  await db
-    .delete(sessions)
-    .where(lte(sessions.lastUsedAt, getSessionExpiryCutoff(clock)));
+  await runTransaction(db, transaction =>
+    revokeSessions(
+      realtime,
+      transaction,
+      lte(sessions.lastUsedAt, getSessionExpiryCutoff(clock)),
+    ),
+  );
 }
