@@ -1,0 +1,82 @@
+import { describe, expect, it } from 'vitest';
+import { enqueueJob } from '../../src/jobs/enqueueJob.ts';
+import {
+  insertAutomatedHouseholds,
+  insertHouseholds,
+  scheduleAutomations,
+} from '../support/bulkFactories.ts';
+import { sendCommand } from '../support/deviceRequests.ts';
+import { createComplex, createResident } from '../support/factories.ts';
+import { waitForFinalRuns } from '../support/runProgress.ts';
+import { waitUntil } from '../support/waitUntil.ts';
+import {
+  selectCommandKeys,
+  startAutomationBurst,
+  waitForGatewayCommands,
+} from './recoverySteps.ts';
+import { useProcessEnvironment } from './useProcessEnvironment.ts';
+
+const environment = useProcessEnvironment();
+
+describe('a gateway that hangs with 1,000 runs due', () => {
+  it("confirms another complex's command before the first run times out", async () => {
+    await environment.startServer();
+    const resident = await createResident(environment);
+    const hungComplex = await startAutomationBurst(environment, 1_000, {
+      failureMode: 'hang',
+    });
+    await waitForGatewayCommands(hungComplex.gateway, 20);
+
+    const response = await sendCommand(resident, 'livingLight', {
+      power: true,
+    });
+
+    expect(response.body.result).toBe('ok');
+    expect(await selectCommandKeys(environment, 'timeout')).toHaveLength(0);
+  });
+
+  it("completes another complex's automations before the first run times out", async () => {
+    await environment.startServer();
+    const otherComplex = await createComplex(environment);
+    const batch = await insertAutomatedHouseholds(
+      environment,
+      otherComplex,
+      10,
+    );
+    const hungComplex = await startAutomationBurst(environment, 1_000, {
+      failureMode: 'hang',
+    });
+    await waitForGatewayCommands(hungComplex.gateway, 20);
+
+    await scheduleAutomations(environment, batch);
+    await waitForFinalRuns(environment, otherComplex, 10);
+
+    expect(await selectCommandKeys(environment, 'ok')).toHaveLength(10);
+    expect(await selectCommandKeys(environment, 'timeout')).toHaveLength(0);
+  });
+});
+
+describe('a gateway that hangs with more household syncs than worker slots', () => {
+  it("completes another complex's automations before the first sync times out", async () => {
+    await environment.startServer();
+    const hungComplex = await createComplex(environment);
+    hungComplex.gateway.failureMode = 'hang';
+    for (const householdId of await insertHouseholds(
+      environment,
+      hungComplex,
+      12,
+    )) {
+      await enqueueJob(environment.db, 'syncHousehold', { householdId });
+    }
+    await waitUntil(
+      '4 jobs are waiting for the gateway',
+      () => hungComplex.gateway.requests.length >= 4,
+    );
+
+    const otherComplex = await startAutomationBurst(environment, 10);
+    await waitForFinalRuns(environment, otherComplex, 10);
+
+    expect(await selectCommandKeys(environment, 'ok')).toHaveLength(10);
+    expect(hungComplex.gateway.requests).toHaveLength(4);
+  });
+});
