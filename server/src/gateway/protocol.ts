@@ -32,11 +32,9 @@ export const householdAddressSchema = z.object({
 
 export const commandRequestSchema = householdAddressSchema.extend({
   commandId: z.uuid(),
-  deadlineAt: z
-    .date()
-    .meta({
-      description: 'The gateway must not start the command after this time.',
-    }),
+  deadlineAt: z.date().meta({
+    description: 'The gateway must not start the command after this time.',
+  }),
 });
 
 export const commandResponseSchema = z.object({

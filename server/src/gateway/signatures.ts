@@ -4,11 +4,9 @@ import { z } from 'zod';
 
 export const signatureHeadersSchema = z.object({
   'webhook-id': z.string().meta({ description: 'Unique for each request.' }),
-  'webhook-timestamp': z
-    .string()
-    .meta({
-      description: 'Unix time in seconds, within 5 minutes of the receiver.',
-    }),
+  'webhook-timestamp': z.string().meta({
+    description: 'Unix time in seconds, within 5 minutes of the receiver.',
+  }),
   'webhook-signature': z
     .string()
     .meta({ description: 'Space-separated Standard Webhooks v1 signatures.' }),

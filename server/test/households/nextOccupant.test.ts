@@ -3,91 +3,154 @@ import { deleteAccount } from '../support/accountRequests.ts';
 import { getSuccessBody } from '../support/apiClient.ts';
 import { fetchDashboard } from '../support/deviceRequests.ts';
 import { createManager, createResident } from '../support/factories.ts';
-import { createNextOccupant, fetchBody, leaveHousehold, requestOccupancyTermination } from '../support/householdRequests.ts';
-import { fetchEvents, reserveVisitorCar, sampleReports, sendBatch, sendReport, setSecurityMode } from '../support/serviceRequests.ts';
+import {
+  createNextOccupant,
+  fetchBody,
+  leaveHousehold,
+  requestOccupancyTermination,
+} from '../support/householdRequests.ts';
+import {
+  fetchEvents,
+  reserveVisitorCar,
+  sampleReports,
+  sendBatch,
+  sendReport,
+  setSecurityMode,
+} from '../support/serviceRequests.ts';
 import { useTestEnvironment } from '../support/useTestEnvironment.ts';
 
 const environment = useTestEnvironment();
 
 const recordLists = [
-['/control-logs', 'items'], ['/events?type=parcel', 'items'], ['/events?type=visitor', 'items'], ['/events?type=vehicleEntry', 'items'], ['/events?type=emergency', 'items'],
-['/visitor-cars', 'activeReservations'], ['/visitor-cars', 'recentPlates'], ['/visitor-cars/history', 'items'], ['/bookings', 'items'], ['/automations'], ['/energy'],
+  ['/control-logs', 'items'],
+  ['/events?type=parcel', 'items'],
+  ['/events?type=visitor', 'items'],
+  ['/events?type=vehicleEntry', 'items'],
+  ['/events?type=emergency', 'items'],
+  ['/visitor-cars', 'activeReservations'],
+  ['/visitor-cars', 'recentPlates'],
+  ['/visitor-cars/history', 'items'],
+  ['/bookings', 'items'],
+  ['/automations'],
+  ['/energy'],
 ];
 
 async function findNonEmptyLists(resident) {
-const nonEmptyLists = [];
-for (const [path, property] of recordLists) {
-const body = await fetchBody(resident, path);
-if ((property ? body[property] : body).length > 0) { nonEmptyLists.push([path, property]); }
-}
-return nonEmptyLists;
+  const nonEmptyLists = [];
+  for (const [path, property] of recordLists) {
+    const body = await fetchBody(resident, path);
+    if ((property ? body[property] : body).length > 0) {
+      nonEmptyLists.push([path, property]);
+    }
+  }
+  return nonEmptyLists;
 }
 
 async function createRecordsOfEveryKind(resident, manager) {
-const createResource = (user, path, body) => getSuccessBody(user.apiClient.post(path).send(body));
-const facility = await createResource(manager, '/manager/facilities', { name: '독서실', description: '', slotMinutes: 60, openHour: 6, closeHour: 22, capacity: 1, maxBookingsPerWeek: 2, closedDates: [], isOpen: true });
-await createResource(resident, '/bookings', { facilityId: facility.id, start: '2030-03-07T10:00:00+09:00' });
-const automation = await createResource(resident, '/automations', { name: '귀가', conditions: [{ type: 'manual' }], actions: [{ deviceId: resident.deviceIds.livingLight, command: { power: true } }] });
-await createResource(resident, `/automations/${automation.id}/runs`, {});
-const reservation = await getSuccessBody(reserveVisitorCar(resident));
-await resident.apiClient.delete(`/visitor-cars/${reservation.id}`);
-await reserveVisitorCar(resident);
-await sendBatch(resident, Object.values(sampleReports));
-await setSecurityMode(resident, 'away');
-await environment.waitForJobs();
+  const createResource = (user, path, body) =>
+    getSuccessBody(user.apiClient.post(path).send(body));
+  const facility = await createResource(manager, '/manager/facilities', {
+    name: '독서실',
+    description: '',
+    slotMinutes: 60,
+    openHour: 6,
+    closeHour: 22,
+    capacity: 1,
+    maxBookingsPerWeek: 2,
+    closedDates: [],
+    isOpen: true,
+  });
+  await createResource(resident, '/bookings', {
+    facilityId: facility.id,
+    start: '2030-03-07T10:00:00+09:00',
+  });
+  const automation = await createResource(resident, '/automations', {
+    name: '귀가',
+    conditions: [{ type: 'manual' }],
+    actions: [
+      { deviceId: resident.deviceIds.livingLight, command: { power: true } },
+    ],
+  });
+  await createResource(resident, `/automations/${automation.id}/runs`, {});
+  const reservation = await getSuccessBody(reserveVisitorCar(resident));
+  await resident.apiClient.delete(`/visitor-cars/${reservation.id}`);
+  await reserveVisitorCar(resident);
+  await sendBatch(resident, Object.values(sampleReports));
+  await setSecurityMode(resident, 'away');
+  await environment.waitForJobs();
 }
 
 describe.each([
-['the last member leaves', head => leaveHousehold(head)],
-['the last member deletes the account', head => deleteAccount(head)],
-['a manager terminates the occupancy', (head, manager) => requestOccupancyTermination(manager, head.household)],
+  ['the last member leaves', head => leaveHousehold(head)],
+  ['the last member deletes the account', head => deleteAccount(head)],
+  [
+    'a manager terminates the occupancy',
+    (head, manager) => requestOccupancyTermination(manager, head.household),
+  ],
 ])('after %s', (_name, sendTermination) => {
-it('the next occupant sees no record of the previous one', async () => {
-const head = await createResident(environment);
-const manager = await createManager(environment, head.complex);
-await createRecordsOfEveryKind(head, manager);
-expect(await findNonEmptyLists(head)).toHaveLength(11);
+  it('the next occupant sees no record of the previous one', async () => {
+    const head = await createResident(environment);
+    const manager = await createManager(environment, head.complex);
+    await createRecordsOfEveryKind(head, manager);
+    expect(await findNonEmptyLists(head)).toHaveLength(11);
 
-await getSuccessBody(sendTermination(head, manager));
+    await getSuccessBody(sendTermination(head, manager));
 
-const nextOccupant = await createNextOccupant(environment, head);
-expect(await findNonEmptyLists(nextOccupant)).toEqual([]);
-expect(await fetchBody(nextOccupant, '/household/members')).toHaveLength(1);
-expect(await fetchDashboard(nextOccupant)).toMatchObject({ security: { mode: 'away', changedAt: null, changedByName: null }, elevator: { call: null }, visitors: { latestAt: null }, vehicleEntries: { latestAt: null } });
-});
+    const nextOccupant = await createNextOccupant(environment, head);
+    expect(await findNonEmptyLists(nextOccupant)).toEqual([]);
+    expect(await fetchBody(nextOccupant, '/household/members')).toHaveLength(1);
+    expect(await fetchDashboard(nextOccupant)).toMatchObject({
+      security: { mode: 'away', changedAt: null, changedByName: null },
+      elevator: { call: null },
+      visitors: { latestAt: null },
+      vehicleEntries: { latestAt: null },
+    });
+  });
 });
 
 describe('a report that arrives after the occupancy ended', () => {
-async function replaceOccupant() {
-const head = await createResident(environment);
-environment.clock.setTime('2030-04-01T00:30:00+09:00');
-await leaveHousehold(head);
-environment.clock.setTime('2030-05-10T10:00:00+09:00');
-return createNextOccupant(environment, head);
-}
+  async function replaceOccupant() {
+    const head = await createResident(environment);
+    environment.clock.setTime('2030-04-01T00:30:00+09:00');
+    await leaveHousehold(head);
+    environment.clock.setTime('2030-05-10T10:00:00+09:00');
+    return createNextOccupant(environment, head);
+  }
 
-it('is dropped if it was observed before the end', async () => {
-const nextOccupant = await replaceOccupant();
+  it('is dropped if it was observed before the end', async () => {
+    const nextOccupant = await replaceOccupant();
 
-const { body } = await sendBatch(nextOccupant, Object.values(sampleReports).map(report => ({ ...report, observedAt: '2030-04-01T00:29:00+09:00' })));
+    const { body } = await sendBatch(
+      nextOccupant,
+      Object.values(sampleReports).map(report => ({
+        ...report,
+        observedAt: '2030-04-01T00:29:00+09:00',
+      })),
+    );
 
-expect(body.rejected).toEqual([]);
-expect(await findNonEmptyLists(nextOccupant)).toEqual([]);
-});
+    expect(body.rejected).toEqual([]);
+    expect(await findNonEmptyLists(nextOccupant)).toEqual([]);
+  });
 
-it('is applied if it was observed after the end', async () => {
-const nextOccupant = await replaceOccupant();
+  it('is applied if it was observed after the end', async () => {
+    const nextOccupant = await replaceOccupant();
 
-await sendReport(nextOccupant, sampleReports.parcel);
+    await sendReport(nextOccupant, sampleReports.parcel);
 
-expect(await fetchEvents(nextOccupant, 'parcel')).toHaveLength(1);
-});
+    expect(await fetchEvents(nextOccupant, 'parcel')).toHaveLength(1);
+  });
 
-it.each([['2030-03', 0], ['2030-04', 0], ['2030-05', 1]])('with energy for %s gives %i utilities', async (month, expectedCount) => {
-const nextOccupant = await replaceOccupant();
+  it.each([
+    ['2030-03', 0],
+    ['2030-04', 0],
+    ['2030-05', 1],
+  ])('with energy for %s gives %i utilities', async (month, expectedCount) => {
+    const nextOccupant = await replaceOccupant();
 
-await sendReport(nextOccupant, { ...sampleReports.energyReading, month });
+    await sendReport(nextOccupant, { ...sampleReports.energyReading, month });
 
-expect(await fetchBody(nextOccupant, '/energy')).toHaveLength(expectedCount);
-});
+    expect(await fetchBody(nextOccupant, '/energy')).toHaveLength(
+      expectedCount,
+    );
+  });
 });

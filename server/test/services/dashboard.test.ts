@@ -6,24 +6,55 @@ import { useTestEnvironment } from '../support/useTestEnvironment.ts';
 
 const environment = useTestEnvironment();
 
-const serviceProperties = ['security', 'elevator', 'waitingParcelCount', 'visitors', 'vehicleEntries', 'unacknowledgedEmergencies'];
-
-it.each([['security', 'security'], ['elevator', 'elevator'], ['parcel', 'waitingParcelCount'], ['visitorImage', 'visitors'], ['vehicleEntry', 'vehicleEntries'], ['emergency', 'unacknowledgedEmergencies']])('with only the feature key %s, the only service summary is %s', async (featureKey, expectedProperty) => {
-const dashboard = await fetchDashboard(await createResidentInComplex(environment, { features: [featureKey] }));
-
-expect(serviceProperties.filter(property => dashboard[property] !== null)).toEqual([expectedProperty]);
-});
+const serviceProperties = [
+  'security',
+  'elevator',
+  'waitingParcelCount',
+  'visitors',
+  'vehicleEntries',
+  'unacknowledgedEmergencies',
+];
 
 it.each([
-['valid', { condition: 'snow', temperatureCelsius: -3 }, { condition: 'snow', temperatureCelsius: -3 }],
-['missing', undefined, null],
-['invalid', { condition: 'snow', temperatureCelsius: 999 }, null],
-])('replaces the weather and stays online when the gateway has %s weather', async (_name, weather, expectedWeather) => {
-const resident = await createResident(environment);
-await environment.runCronJob('runScheduler');
+  ['security', 'security'],
+  ['elevator', 'elevator'],
+  ['parcel', 'waitingParcelCount'],
+  ['visitorImage', 'visitors'],
+  ['vehicleEntry', 'vehicleEntries'],
+  ['emergency', 'unacknowledgedEmergencies'],
+])(
+  'with only the feature key %s, the only service summary is %s',
+  async (featureKey, expectedProperty) => {
+    const dashboard = await fetchDashboard(
+      await createResidentInComplex(environment, { features: [featureKey] }),
+    );
 
-resident.gateway.weather = weather;
-await environment.runCronJob('runScheduler');
+    expect(
+      serviceProperties.filter(property => dashboard[property] !== null),
+    ).toEqual([expectedProperty]);
+  },
+);
 
-expect(await fetchDashboard(resident)).toMatchObject({ weather: expectedWeather, gatewayOnline: true });
-});
+it.each([
+  [
+    'valid',
+    { condition: 'snow', temperatureCelsius: -3 },
+    { condition: 'snow', temperatureCelsius: -3 },
+  ],
+  ['missing', undefined, null],
+  ['invalid', { condition: 'snow', temperatureCelsius: 999 }, null],
+])(
+  'replaces the weather and stays online when the gateway has %s weather',
+  async (_name, weather, expectedWeather) => {
+    const resident = await createResident(environment);
+    await environment.runCronJob('runScheduler');
+
+    resident.gateway.weather = weather;
+    await environment.runCronJob('runScheduler');
+
+    expect(await fetchDashboard(resident)).toMatchObject({
+      weather: expectedWeather,
+      gatewayOnline: true,
+    });
+  },
+);

@@ -204,14 +204,12 @@ export class FakeGateway {
       case 'malformedResponse':
         return response.end('<html>OK</html>');
       case 'none':
-        return response
-          .setHeader('content-type', 'application/json')
-          .end(
-            JSON.stringify({
-              ...this.executeRequest(request),
-              ...this.responseOverrides,
-            }),
-          );
+        return response.setHeader('content-type', 'application/json').end(
+          JSON.stringify({
+            ...this.executeRequest(request),
+            ...this.responseOverrides,
+          }),
+        );
     }
   }
 

@@ -30,7 +30,12 @@ export class FakePushSender implements PushSender {
   /** Sends of this type stay in progress until the returned function is called. */
   blockSends(type: PushData['type']): () => void {
     let releaseSends = () => {};
-    this.barriers.set(type, new Promise(resolve => { releaseSends = resolve; }));
+    this.barriers.set(
+      type,
+      new Promise(resolve => {
+        releaseSends = resolve;
+      }),
+    );
     return releaseSends;
   }
 

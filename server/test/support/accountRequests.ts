@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Test } from 'supertest';
 import type { Account } from '../../src/features/account/schemas.ts';
-import type { SessionGrant, VerificationPurpose } from '../../src/features/auth/schemas.ts';
+import type {
+  SessionGrant,
+  VerificationPurpose,
+} from '../../src/features/auth/schemas.ts';
 import { createApiClient, getSuccessBody } from './apiClient.ts';
 import type { FactoryContext, TestUser } from './factories.ts';
 import type { TestEnvironment } from './TestEnvironment.ts';
@@ -12,37 +15,72 @@ export function generateEmail(): string {
   return `${randomUUID()}@maru.example`;
 }
 
-export function postAnonymously({ serverUrl }: FactoryContext, path: string, body: object): Test {
+export function postAnonymously(
+  { serverUrl }: FactoryContext,
+  path: string,
+  body: object,
+): Test {
   return createApiClient(serverUrl).post(path).send(body);
 }
 
-export function signIn(context: FactoryContext, { email, password }: Pick<TestUser, 'email' | 'password'>): Test {
+export function signIn(
+  context: FactoryContext,
+  { email, password }: Pick<TestUser, 'email' | 'password'>,
+): Test {
   return postAnonymously(context, '/auth/session', { email, password });
 }
 
-export async function createSecondSession(context: FactoryContext, user: TestUser): Promise<TestSession> {
+export async function createSecondSession(
+  context: FactoryContext,
+  user: TestUser,
+): Promise<TestSession> {
   const { token } = await getSuccessBody<SessionGrant>(signIn(context, user));
   return { token, apiClient: createApiClient(context.serverUrl, token) };
 }
 
-export function requestVerificationMail(context: FactoryContext, email: string, purpose: VerificationPurpose, locale = 'en'): Test {
-  return postAnonymously(context, '/auth/verification-codes', { email, purpose, locale });
+export function requestVerificationMail(
+  context: FactoryContext,
+  email: string,
+  purpose: VerificationPurpose,
+  locale = 'en',
+): Test {
+  return postAnonymously(context, '/auth/verification-codes', {
+    email,
+    purpose,
+    locale,
+  });
 }
 
 /** Returns the address with its mailed code and a new password. */
-export async function prepareCredentials(environment: TestEnvironment, email: string, purpose: VerificationPurpose) {
+export async function prepareCredentials(
+  environment: TestEnvironment,
+  email: string,
+  purpose: VerificationPurpose,
+) {
   await getSuccessBody(requestVerificationMail(environment, email, purpose));
-  return { email, password: randomUUID(), verificationCode: environment.mailer.getVerificationCode(email) };
+  return {
+    email,
+    password: randomUUID(),
+    verificationCode: environment.mailer.getVerificationCode(email),
+  };
 }
 
 export function fetchAccount({ apiClient }: TestSession): Promise<Account> {
   return getSuccessBody(apiClient.get('/me'));
 }
 
-export async function fetchSessionStatus({ apiClient }: TestSession): Promise<number> {
+export async function fetchSessionStatus({
+  apiClient,
+}: TestSession): Promise<number> {
   return (await apiClient.get('/me')).status;
 }
 
 export function deleteAccount(user: TestUser, overrides: object = {}): Test {
-  return user.apiClient.post('/me/deletion').send({ currentPassword: user.password, confirmMoveOut: true, ...overrides });
+  return user.apiClient
+    .post('/me/deletion')
+    .send({
+      currentPassword: user.password,
+      confirmMoveOut: true,
+      ...overrides,
+    });
 }

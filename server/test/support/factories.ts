@@ -254,14 +254,12 @@ export async function createManager(
 ): Promise<TestUser> {
   const user =
     existingUser ?? (await createUser(context, { displayName: 'Manager' }));
-  await context.db
-    .insert(memberships)
-    .values({
-      userId: user.userId,
-      complexId: complex.id,
-      role: 'manager',
-      status: 'active',
-      statusChangedAt: context.clock.now(),
-    });
+  await context.db.insert(memberships).values({
+    userId: user.userId,
+    complexId: complex.id,
+    role: 'manager',
+    status: 'active',
+    statusChangedAt: context.clock.now(),
+  });
   return user;
 }

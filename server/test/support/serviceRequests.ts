@@ -14,28 +14,62 @@ export const sampleReports = {
   vehicleEntry: { type: 'vehicleEntry', plate: '12가3456' },
   emergency: { type: 'emergency', kind: 'fire' },
   securityMode: { type: 'securityMode', mode: 'night' },
-  elevatorStatus: { type: 'elevatorStatus', status: 'moving', currentFloor: 7, direction: 'up' },
-  energyReading: { type: 'energyReading', month: '2030-03', utility: 'electric', amount: 300, amountUnit: 'kWh' },
-  deviceState: { type: 'deviceState', externalId: 'ventilation', state: { level: 'high' } },
+  elevatorStatus: {
+    type: 'elevatorStatus',
+    status: 'moving',
+    currentFloor: 7,
+    direction: 'up',
+  },
+  energyReading: {
+    type: 'energyReading',
+    month: '2030-03',
+    utility: 'electric',
+    amount: 300,
+    amountUnit: 'kWh',
+  },
+  deviceState: {
+    type: 'deviceState',
+    externalId: 'ventilation',
+    state: { level: 'high' },
+  },
 } satisfies Record<string, ReportFields>;
 
 /** Throws unless the server accepts the report. */
-export function sendReport({ gateway, household }: TestResident, fields: ReportFields): Promise<void> {
+export function sendReport(
+  { gateway, household }: TestResident,
+  fields: ReportFields,
+): Promise<void> {
   return gateway.sendReport(household, fields);
 }
 
-export function sendBatch({ gateway, household }: TestResident, reports: ReportFields[]) {
-  return gateway.sendReports(reports.map(fields => gateway.buildReport(household, fields)));
+export function sendBatch(
+  { gateway, household }: TestResident,
+  reports: ReportFields[],
+) {
+  return gateway.sendReports(
+    reports.map(fields => gateway.buildReport(household, fields)),
+  );
 }
 
-export async function fetchEvents(resident: TestResident, type: EventType): Promise<HouseholdEvent[]> {
-  return (await fetchBody<Page<HouseholdEvent>>(resident, '/events', { type })).items;
+export async function fetchEvents(
+  resident: TestResident,
+  type: EventType,
+): Promise<HouseholdEvent[]> {
+  return (await fetchBody<Page<HouseholdEvent>>(resident, '/events', { type }))
+    .items;
 }
 
 /** Returns the image as signed for `resident`. */
 export async function reportVisitorImage(resident: TestResident) {
-  const bytes = await sharp({ create: { width: 960, height: 720, channels: 3, background: 'gray' } }).png().toBuffer();
-  await sendReport(resident, { ...sampleReports.visitor, imageBase64: bytes.toString('base64') });
+  const bytes = await sharp({
+    create: { width: 960, height: 720, channels: 3, background: 'gray' },
+  })
+    .png()
+    .toBuffer();
+  await sendReport(resident, {
+    ...sampleReports.visitor,
+    imageBase64: bytes.toString('base64'),
+  });
   return (await fetchEvents(resident, 'visitor'))[0]?.image;
 }
 
@@ -48,16 +82,37 @@ export function callElevator(user: TestUser): Test {
 }
 
 /** The default period includes defaultTestTime. */
-export function reserveVisitorCar(user: TestUser, overrides: object = {}): Test {
-  return user.apiClient.post('/visitor-cars').send({ plate: '12가3456', date: '2030-03-06', fromHour: 9, toHour: 12, ...overrides });
+export function reserveVisitorCar(
+  user: TestUser,
+  overrides: object = {},
+): Test {
+  return user.apiClient
+    .post('/visitor-cars')
+    .send({
+      plate: '12가3456',
+      date: '2030-03-06',
+      fromHour: 9,
+      toHour: 12,
+      ...overrides,
+    });
 }
 
 export function publishNotice(manager: TestUser, overrides: object = {}): Test {
-  return manager.apiClient.post('/manager/notices').send({ title: '단수 안내', body: '물탱크를 청소합니다.', pinned: false, ...overrides });
+  return manager.apiClient
+    .post('/manager/notices')
+    .send({
+      title: '단수 안내',
+      body: '물탱크를 청소합니다.',
+      pinned: false,
+      ...overrides,
+    });
 }
 
 /** Returns a request and its retry, which share one Idempotency-Key. Each is sent when awaited. */
 export function buildRequestWithRetry(buildRequest: () => Test): [Test, Test] {
   const request = buildRequest();
-  return [request, buildRequest().set('Idempotency-Key', request.get('Idempotency-Key'))];
+  return [
+    request,
+    buildRequest().set('Idempotency-Key', request.get('Idempotency-Key')),
+  ];
 }

@@ -9,12 +9,10 @@ export async function recordAuditEntry(
   manager: ComplexMember,
   entry: { action: AuditAction; targetId: string },
 ): Promise<void> {
-  await transaction
-    .insert(auditLogs)
-    .values({
-      ...entry,
-      complexId: manager.complex.id,
-      managerId: manager.userId,
-      at: clock.now(),
-    });
+  await transaction.insert(auditLogs).values({
+    ...entry,
+    complexId: manager.complex.id,
+    managerId: manager.userId,
+    at: clock.now(),
+  });
 }

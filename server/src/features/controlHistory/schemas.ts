@@ -25,11 +25,9 @@ export const controlLogSchema = z
 
 export const controlLogPageSchema = createPageSchema(controlLogSchema)
   .extend({
-    devices: z
-      .array(deviceSchema)
-      .meta({
-        description: 'The devices of this page, removed ones included.',
-      }),
+    devices: z.array(deviceSchema).meta({
+      description: 'The devices of this page, removed ones included.',
+    }),
   })
   .meta({ id: 'ControlLogPage' });
 

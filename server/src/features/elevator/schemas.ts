@@ -14,12 +14,10 @@ const elevatorCallSchema = z
     status: z.enum(['called', 'moving', 'arrived']),
     currentFloor: allowNull(z.int()),
     direction: allowNull(directionSchema),
-    expiresAt: z
-      .date()
-      .meta({
-        description:
-          'After this time the status is outdated and must not be shown.',
-      }),
+    expiresAt: z.date().meta({
+      description:
+        'After this time the status is outdated and must not be shown.',
+    }),
   })
   .meta({ id: 'ElevatorCall' });
 

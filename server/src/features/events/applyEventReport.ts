@@ -75,16 +75,14 @@ export async function applyEventReport(
     ));
   const payload = buildPayload(report, hasReservation);
   const parcelId = report.type === 'parcel' ? report.parcelId : null;
-  await transaction
-    .insert(events)
-    .values({
-      id: eventId,
-      householdId,
-      type: payload.type,
-      payload,
-      parcelId,
-      at: report.observedAt,
-    });
+  await transaction.insert(events).values({
+    id: eventId,
+    householdId,
+    type: payload.type,
+    payload,
+    parcelId,
+    at: report.observedAt,
+  });
   if (report.type === 'visitor' && report.imageBase64) {
     const image = await encodeImage(Buffer.from(report.imageBase64, 'base64'));
     await transaction

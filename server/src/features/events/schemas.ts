@@ -47,11 +47,9 @@ export const householdEventSchema = z
     image: allowNull(imageSchema),
     at: z.date(),
     collectedAt: allowNull(z.date()),
-    read: z
-      .boolean()
-      .meta({
-        description: 'For an emergency, whether this user acknowledged it.',
-      }),
+    read: z.boolean().meta({
+      description: 'For an emergency, whether this user acknowledged it.',
+    }),
   })
   .meta({ id: 'HouseholdEvent' });
 

@@ -29,12 +29,10 @@ export const reportBatchSchema = z.object({
 
 export const batchResultSchema = z
   .object({
-    acceptedCount: z
-      .int()
-      .meta({
-        description:
-          'Includes repeated and outdated reports, which change nothing.',
-      }),
+    acceptedCount: z.int().meta({
+      description:
+        'Includes repeated and outdated reports, which change nothing.',
+    }),
     rejected: z.array(
       z.object({
         index: z.int(),

@@ -40,12 +40,10 @@ export const reservationSchema = z
     fromHour: z.int(),
     toHour: z.int(),
     status: z.enum(['booked', 'entered', 'expired', 'cancelled']),
-    deliveryPending: z
-      .boolean()
-      .meta({
-        description:
-          'The gateway has not yet received the reservation or its cancellation.',
-      }),
+    deliveryPending: z.boolean().meta({
+      description:
+        'The gateway has not yet received the reservation or its cancellation.',
+    }),
   })
   .meta({ id: 'VisitorCarReservation' });
 
