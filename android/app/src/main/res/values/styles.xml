@@ -16,13 +16,4 @@
         <item name="android:windowBackground">@drawable/launch_screen</item>
     </style>
 
-    <!-- Overrides of datetimepicker's display="spinner" themes, which do not inherit from AppTheme. -->
-    <style name="SpinnerDatePickerDialog" parent="SpinnerDatePickerDialogBase">
-        <item name="colorAccent">@color/brand</item>
-    </style>
-
-    <style name="SpinnerTimePickerDialog" parent="SpinnerTimePickerDialogBase">
-        <item name="colorAccent">@color/brand</item>
-    </style>
-
 </resources>
