@@ -1,14 +1,36 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { buildAction, buildDeviceCondition, createAutomation, fetchAutomations, fetchRuns, sendAutomationEnabled, sendAutomationUpdate } from '../support/automationFactories.ts';
-import { fetchDevice, sendCommand } from '../support/deviceRequests.ts';
-import { createResident } from '../support/factories.ts';
+import type { Automation } from '../../src/features/automations/schemas.ts';
+import type { DeviceState } from '../../src/schemas/state.ts';
+import { getSuccessBody } from '../support/apiClient.ts';
+import {
+  buildAction,
+  buildDeviceCondition,
+  createAutomation,
+  fetchAutomations,
+  fetchRuns,
+  sendAutomationEnabled,
+  sendAutomationUpdate,
+} from '../support/automationFactories.ts';
+import {
+  fetchDashboard,
+  fetchDevice,
+  sendCommand,
+} from '../support/deviceRequests.ts';
+import { createResident, type TestResident } from '../support/factories.ts';
 import { useTestEnvironment } from '../support/useTestEnvironment.ts';
-import { changeDeviceState, getCommandTargets, insertRun, runManually } from './runHelpers.ts';
+import {
+  changeDeviceState,
+  getCommandTargets,
+  insertRun,
+  runManually,
+} from './runHelpers.ts';
 
 const environment = useTestEnvironment();
-let resident, automation;
+let resident: TestResident;
+let automation: Automation;
 
-const setLightPower = power => changeDeviceState(environment, resident, 'livingLight', { power });
+const setLightPower = (power: boolean) =>
+  changeDeviceState(environment, resident, 'livingLight', { power });
 
 beforeEach(async () => {
   resident = await createResident(environment);
@@ -23,7 +45,10 @@ describe('a device condition', () => {
     await setLightPower(true);
 
     expect(await fetchRuns(resident, automation)).toMatchObject([
-      { status: 'completed', trigger: { type: 'deviceState', key: 'power', value: true } },
+      {
+        status: 'completed',
+        trigger: { type: 'deviceState', key: 'power', value: true },
+      },
     ]);
   });
 
@@ -34,22 +59,31 @@ describe('a device condition', () => {
     expect(getCommandTargets(resident)).toEqual(['livingLight', 'ventilation']);
   });
 
-  it.each([{ power: true }, { brightness: 10 }, { power: false }])('that is already true does not trigger on a report of %j', async change => {
-    await setLightPower(true);
-    environment.clock.advanceTime({ minutes: 2 });
+  it.each<DeviceState>([{ power: true }, { brightness: 10 }, { power: false }])(
+    'that is already true does not trigger on a report of %j',
+    async change => {
+      await setLightPower(true);
+      environment.clock.advanceTime({ minutes: 2 });
 
-    await changeDeviceState(environment, resident, 'livingLight', change);
+      await changeDeviceState(environment, resident, 'livingLight', change);
 
-    expect(await fetchRuns(resident, automation)).toHaveLength(1);
-  });
+      expect(await fetchRuns(resident, automation)).toHaveLength(1);
+    },
+  );
 
   it('does not trigger on the first report of a value', async () => {
-    await changeDeviceState(environment, resident, 'heating', { currentTemperature: undefined });
+    const { gateway, household } = resident;
+    delete gateway.getDevice(household, 'heating').state.currentTemperature;
+    await changeDeviceState(environment, resident, 'heating', {});
     const heatingAutomation = await createAutomation(resident, {
-      conditions: [buildDeviceCondition(resident, 'heating', 'currentTemperature', 28)],
+      conditions: [
+        buildDeviceCondition(resident, 'heating', 'currentTemperature', 28),
+      ],
     });
 
-    await changeDeviceState(environment, resident, 'heating', { currentTemperature: 28 });
+    await changeDeviceState(environment, resident, 'heating', {
+      currentTemperature: 28,
+    });
 
     expect(await fetchRuns(resident, heatingAutomation)).toEqual([]);
   });
@@ -64,7 +98,10 @@ describe('a device condition', () => {
 
   it('with a second one runs only when both are true', async () => {
     await sendAutomationUpdate(resident, automation, {
-      conditions: [...automation.conditions, buildDeviceCondition(resident, 'heating', 'power', false)],
+      conditions: [
+        ...automation.conditions,
+        buildDeviceCondition(resident, 'heating', 'power', false),
+      ],
     });
 
     await setLightPower(true);
@@ -72,23 +109,49 @@ describe('a device condition', () => {
 
     expect(await fetchRuns(resident, automation)).toMatchObject([
       { status: 'completed' },
-      { status: 'skipped', unmetCondition: { deviceId: resident.deviceIds.heating } },
+      {
+        status: 'skipped',
+        unmetCondition: { deviceId: resident.deviceIds.heating },
+      },
     ]);
   });
 });
 
 describe('a gateway reconnect', () => {
+  async function reconnectGateway() {
+    resident.gateway.failureMode = 'connectionReset';
+    await environment.runCronJob('runScheduler');
+    resident.gateway.failureMode = 'none';
+    await environment.runCronJob('runScheduler');
+  }
+
+  it('updates the security mode and triggers nothing', async () => {
+    await getSuccessBody(
+      sendAutomationUpdate(resident, automation, {
+        conditions: [{ type: 'securityMode', mode: null }],
+      }),
+    );
+    resident.gateway.getHousehold(resident.household).securityMode = 'away';
+
+    await reconnectGateway();
+
+    expect(await fetchDashboard(resident)).toMatchObject({
+      security: { mode: 'away' },
+    });
+    expect(await fetchRuns(resident, automation)).toEqual([]);
+  });
+
   it('updates the device and triggers nothing', async () => {
     const { gateway, household } = resident;
-    gateway.failureMode = 'connectionReset';
-    await environment.runCronJob('runScheduler');
     gateway.getDevice(household, 'livingLight').state.power = true;
 
-    gateway.failureMode = 'none';
-    await environment.runCronJob('runScheduler');
+    await reconnectGateway();
     await setLightPower(true);
 
-    expect(await fetchDevice(resident, 'livingLight')).toMatchObject({ online: true, state: { power: true } });
+    expect(await fetchDevice(resident, 'livingLight')).toMatchObject({
+      online: true,
+      state: { power: true },
+    });
     expect(await fetchRuns(resident, automation)).toEqual([]);
   });
 
@@ -102,7 +165,9 @@ describe('a gateway reconnect', () => {
 
     await resident.gateway.sendReports([report]);
 
-    expect(await fetchRuns(resident, automation)).toMatchObject([{ status: 'missed' }]);
+    expect(await fetchRuns(resident, automation)).toMatchObject([
+      { status: 'missed' },
+    ]);
   });
 });
 
@@ -110,15 +175,21 @@ describe('the minimum run interval', () => {
   it.each([
     [59, { status: 'skipped', skipReason: 'minRunInterval' }],
     [60, { status: 'completed', skipReason: null }],
-  ])('records a trigger %i s after the last run as %j', async (seconds, expectedRun) => {
-    await setLightPower(true);
-    await setLightPower(false);
-    environment.clock.advanceTime({ seconds });
+  ])(
+    'records a trigger %i s after the last run as %j',
+    async (seconds, expectedRun) => {
+      await setLightPower(true);
+      await setLightPower(false);
+      environment.clock.advanceTime({ seconds });
 
-    await setLightPower(true);
+      await setLightPower(true);
 
-    expect(await fetchRuns(resident, automation)).toMatchObject([expectedRun, { status: 'completed' }]);
-  });
+      expect(await fetchRuns(resident, automation)).toMatchObject([
+        expectedRun,
+        { status: 'completed' },
+      ]);
+    },
+  );
 
   it('is not restarted by a skipped run, which also keeps lastResult', async () => {
     await runManually(environment, resident, automation);
@@ -126,7 +197,9 @@ describe('the minimum run interval', () => {
 
     await setLightPower(true);
 
-    expect(await fetchAutomations(resident)).toMatchObject([{ secondsUntilRunnable: 20, lastResult: '1 of 1 succeeded' }]);
+    expect(await fetchAutomations(resident)).toMatchObject([
+      { secondsUntilRunnable: 20, lastResult: '1 of 1 succeeded' },
+    ]);
   });
 });
 
@@ -136,6 +209,9 @@ describe('an unfinished run', () => {
 
     await setLightPower(true);
 
-    expect(await fetchRuns(resident, automation)).toMatchObject([{ skipReason: 'alreadyRunning' }, { status: 'running' }]);
+    expect(await fetchRuns(resident, automation)).toMatchObject([
+      { skipReason: 'alreadyRunning' },
+      { status: 'running' },
+    ]);
   });
 });

@@ -1,12 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { buildDeviceCondition, createAutomation, fetchAutomations, fetchRuns, sendAutomationEnabled, sendManualTrigger } from '../support/automationFactories.ts';
-import { createMember, createResident } from '../support/factories.ts';
+import type { Automation } from '../../src/features/automations/schemas.ts';
+import {
+  buildDeviceCondition,
+  createAutomation,
+  fetchAutomations,
+  fetchRuns,
+  sendAutomationEnabled,
+  sendManualTrigger,
+} from '../support/automationFactories.ts';
+import {
+  createMember,
+  createResident,
+  type TestResident,
+} from '../support/factories.ts';
 import { useTestEnvironment } from '../support/useTestEnvironment.ts';
 import { insertRun, runManually } from './runHelpers.ts';
 
 const environment = useTestEnvironment();
-let resident, automation;
+let resident: TestResident;
+let automation: Automation;
 
 beforeEach(async () => {
   resident = await createResident(environment);
@@ -22,7 +35,11 @@ describe('a manual trigger', () => {
     await runManually(environment, resident, automation);
 
     expect(await fetchAutomations(resident)).toMatchObject([
-      { enabled: false, lastResult: '1 of 1 succeeded', lastRun: { trigger: { type: 'manual' } } },
+      {
+        enabled: false,
+        lastResult: '1 of 1 succeeded',
+        lastRun: { trigger: { type: 'manual' } },
+      },
     ]);
   });
 
@@ -33,7 +50,10 @@ describe('a manual trigger', () => {
     const response = await sendManualTrigger(resident, automation);
 
     expect(response.status).toBe(409);
-    expect(response.body).toMatchObject({ code: 'run_interval_not_elapsed', retryAfterSeconds: 42 });
+    expect(response.body).toMatchObject({
+      code: 'run_interval_not_elapsed',
+      retryAfterSeconds: 42,
+    });
     expect(await fetchRuns(resident, automation)).toHaveLength(1);
   });
 
@@ -49,21 +69,30 @@ describe('a manual trigger', () => {
   it('from two members at once runs once', async () => {
     const member = await createMember(environment, resident);
 
-    const responses = await Promise.all([resident, member].map(user => sendManualTrigger(user, automation)));
+    const responses = await Promise.all(
+      [resident, member].map(user => sendManualTrigger(user, automation)),
+    );
 
-    expect(responses.map(response => response.status).sort()).toEqual([200, 409]);
+    expect(responses.map(response => response.status).sort()).toEqual([
+      200, 409,
+    ]);
     expect(await fetchRuns(resident, automation)).toHaveLength(1);
   });
 
-  it.each([0, 90])('that is retried after %i s succeeds without a second run', async seconds => {
-    const headers = { 'Idempotency-Key': randomUUID() };
-    await sendManualTrigger(resident, automation).set(headers);
-    await environment.waitForJobs();
-    environment.clock.advanceTime({ seconds });
+  it.each([0, 90])(
+    'that is retried after %i s succeeds without a second run',
+    async seconds => {
+      const headers = { 'Idempotency-Key': randomUUID() };
+      await sendManualTrigger(resident, automation).set(headers);
+      await environment.waitForJobs();
+      environment.clock.advanceTime({ seconds });
 
-    const response = await sendManualTrigger(resident, automation).set(headers);
+      const response = await sendManualTrigger(resident, automation).set(
+        headers,
+      );
 
-    expect(response.status).toBe(200);
-    expect(await fetchRuns(resident, automation)).toHaveLength(1);
-  });
+      expect(response.status).toBe(200);
+      expect(await fetchRuns(resident, automation)).toHaveLength(1);
+    },
+  );
 });

@@ -1,12 +1,27 @@
+import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
+import type { Automation } from '../../src/features/automations/schemas.ts';
 import { automations } from '../../src/features/automations/tables.ts';
-import { leaveHousehold } from '../community/communityRequests.ts';
-import { buildAction, fetchRuns, sendAutomationEnabled, sendAutomationUpdate, sendManualTrigger } from '../support/automationFactories.ts';
+import {
+  buildAction,
+  fetchRuns,
+  sendAutomationEnabled,
+  sendAutomationUpdate,
+  sendManualTrigger,
+} from '../support/automationFactories.ts';
+import type { TestResident } from '../support/factories.ts';
+import { leaveHousehold } from '../support/householdRequests.ts';
 import { useTestEnvironment } from '../support/useTestEnvironment.ts';
-import { createScheduledAutomation, getCommandTargets, insertRun, reportDeviceRemoved } from './runHelpers.ts';
+import {
+  createScheduledAutomation,
+  getCommandTargets,
+  insertRun,
+  reportDeviceRemoved,
+} from './runHelpers.ts';
 
 const environment = useTestEnvironment();
-let resident, automation;
+let resident: TestResident;
+let automation: Automation;
 
 beforeEach(async () => {
   ({ resident, automation } = await createScheduledAutomation(environment));
@@ -20,18 +35,24 @@ async function executeQueuedRuns() {
 describe('a queued run of a time trigger', () => {
   beforeEach(async () => {
     await insertRun(environment, resident, automation);
-    await environment.db.update(automations).set({ lastRunAt: environment.clock.now() }).where(eq(automations.id, automation.id));
+    await environment.db
+      .update(automations)
+      .set({ lastRunAt: environment.clock.now() })
+      .where(eq(automations.id, automation.id));
   });
 
   it.each([
     [5, 'completed', ['livingLight']],
     [6, 'missed', []],
-  ])('that has waited %i minutes becomes %s', async (minutes, status, expectedTargets) => {
-    environment.clock.advanceTime({ minutes });
+  ])(
+    'that has waited %i minutes becomes %s',
+    async (minutes, status, expectedTargets) => {
+      environment.clock.advanceTime({ minutes });
 
-    expect(await executeQueuedRuns()).toEqual(expectedTargets);
-    expect(await fetchRuns(resident, automation)).toMatchObject([{ status }]);
-  });
+      expect(await executeQueuedRuns()).toEqual(expectedTargets);
+      expect(await fetchRuns(resident, automation)).toMatchObject([{ status }]);
+    },
+  );
 
   it('starts the minimum run interval when it starts, not when it was queued', async () => {
     environment.clock.advanceTime({ minutes: 2 });
@@ -39,22 +60,41 @@ describe('a queued run of a time trigger', () => {
 
     const response = await sendManualTrigger(resident, automation);
 
-    expect(response.body).toMatchObject({ code: 'run_interval_not_elapsed', retryAfterSeconds: 60 });
+    expect(response.body).toMatchObject({
+      code: 'run_interval_not_elapsed',
+      retryAfterSeconds: 60,
+    });
   });
 
   it.each([
     ['is disabled', () => sendAutomationEnabled(resident, automation, false)],
-    ['gets other conditions', () => sendAutomationUpdate(resident, automation, { conditions: [{ type: 'manual' }] })],
-    ['loses its only device', () => reportDeviceRemoved(resident, 'livingLight')],
-  ])('is skipped when the automation %s', async (_description, changeAutomation) => {
-    await changeAutomation();
+    [
+      'gets other conditions',
+      () =>
+        sendAutomationUpdate(resident, automation, {
+          conditions: [{ type: 'manual' }],
+        }),
+    ],
+    [
+      'loses its only device',
+      () => reportDeviceRemoved(resident, 'livingLight'),
+    ],
+  ])(
+    'is skipped when the automation %s',
+    async (_description, changeAutomation) => {
+      await changeAutomation();
 
-    expect(await executeQueuedRuns()).toEqual([]);
-    expect(await fetchRuns(resident, automation)).toMatchObject([{ status: 'skipped' }]);
-  });
+      expect(await executeQueuedRuns()).toEqual([]);
+      expect(await fetchRuns(resident, automation)).toMatchObject([
+        { status: 'skipped' },
+      ]);
+    },
+  );
 
   it('sends the new actions when they are edited', async () => {
-    await sendAutomationUpdate(resident, automation, { actions: [buildAction(resident, 'bedroomLight', { power: true })] });
+    await sendAutomationUpdate(resident, automation, {
+      actions: [buildAction(resident, 'bedroomLight', { power: true })],
+    });
 
     expect(await executeQueuedRuns()).toEqual(['bedroomLight']);
   });
@@ -79,7 +119,11 @@ describe('a queued run of a time trigger', () => {
 });
 
 describe('a queued run of a manual trigger', () => {
-  beforeEach(() => insertRun(environment, resident, automation, { trigger: { type: 'manual' } }));
+  beforeEach(() =>
+    insertRun(environment, resident, automation, {
+      trigger: { type: 'manual' },
+    }),
+  );
 
   it('still runs when the automation is disabled', async () => {
     await sendAutomationEnabled(resident, automation, false);
@@ -90,6 +134,8 @@ describe('a queued run of a manual trigger', () => {
   it('is skipped when the automation loses its only device', async () => {
     await reportDeviceRemoved(resident, 'livingLight');
 
-    expect(await fetchRuns(resident, automation)).toMatchObject([{ status: 'skipped' }]);
+    expect(await fetchRuns(resident, automation)).toMatchObject([
+      { status: 'skipped' },
+    ]);
   });
 });

@@ -1,8 +1,15 @@
 import type { Automation } from '../../src/features/automations/schemas.ts';
-import { automationRuns, type RunRow } from '../../src/features/automations/tables.ts';
+import {
+  automationRuns,
+  type RunRow,
+} from '../../src/features/automations/tables.ts';
 import type { DeviceState } from '../../src/schemas/state.ts';
 import { getSuccessBody } from '../support/apiClient.ts';
-import { buildTimeCondition, createAutomation, sendManualTrigger } from '../support/automationFactories.ts';
+import {
+  buildTimeCondition,
+  createAutomation,
+  sendManualTrigger,
+} from '../support/automationFactories.ts';
 import { createResident, type TestResident } from '../support/factories.ts';
 import type { DefaultExternalId } from '../support/gatewayDevices.ts';
 import type { TestEnvironment } from '../support/TestEnvironment.ts';
@@ -12,16 +19,25 @@ export const firstDueTime = '2030-03-07T07:00:00+09:00';
 
 export async function createScheduledAutomation(environment: TestEnvironment) {
   const resident = await createResident(environment);
-  const automation = await createAutomation(resident, { conditions: [buildTimeCondition()] });
+  const automation = await createAutomation(resident, {
+    conditions: [buildTimeCondition()],
+  });
   return { resident, automation };
 }
 
-export async function runSchedulerAt(environment: TestEnvironment, isoTimestamp: string): Promise<void> {
+export async function runSchedulerAt(
+  environment: TestEnvironment,
+  isoTimestamp: string,
+): Promise<void> {
   environment.clock.setTime(isoTimestamp);
   await environment.runCronJob('runScheduler');
 }
 
-export async function runManually(environment: TestEnvironment, resident: TestResident, automation: Automation): Promise<void> {
+export async function runManually(
+  environment: TestEnvironment,
+  resident: TestResident,
+  automation: Automation,
+): Promise<void> {
   await getSuccessBody(sendManualTrigger(resident, automation));
   await environment.waitForJobs();
 }
@@ -37,17 +53,29 @@ export async function changeDeviceState(
   await environment.waitForJobs();
 }
 
-export function reportDeviceOffline({ gateway, household }: TestResident, externalId: DefaultExternalId): Promise<void> {
-  return gateway.sendReport(household, { type: 'deviceOnline', externalId, online: false });
+export function reportDeviceOffline(
+  { gateway, household }: TestResident,
+  externalId: DefaultExternalId,
+): Promise<void> {
+  return gateway.sendReport(household, {
+    type: 'deviceOnline',
+    externalId,
+    online: false,
+  });
 }
 
-export function reportDeviceRemoved({ gateway, household }: TestResident, externalId: DefaultExternalId): Promise<void> {
+export function reportDeviceRemoved(
+  { gateway, household }: TestResident,
+  externalId: DefaultExternalId,
+): Promise<void> {
   return gateway.sendReport(household, { type: 'deviceRemoved', externalId });
 }
 
 /** Returns the externalId of each command that the gateway has received, in order. */
 export function getCommandTargets({ gateway }: TestResident): string[] {
-  return gateway.getRequests('device-command').map(request => request.externalId);
+  return gateway
+    .getRequests('device-command')
+    .map(request => request.externalId);
 }
 
 /** Inserts a run without a job, which is the state that a killed process leaves. */

@@ -1,12 +1,19 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { fetchPages } from '../community/communityRequests.ts';
-import { buildAction, createAutomation, fetchRuns, sendAutomationUpdate } from '../support/automationFactories.ts';
-import { createResident } from '../support/factories.ts';
+import type { Automation } from '../../src/features/automations/schemas.ts';
+import {
+  buildAction,
+  createAutomation,
+  fetchRuns,
+  sendAutomationUpdate,
+} from '../support/automationFactories.ts';
+import { createResident, type TestResident } from '../support/factories.ts';
+import { fetchPages } from '../support/householdRequests.ts';
 import { useTestEnvironment } from '../support/useTestEnvironment.ts';
 import { insertRun, reportDeviceRemoved, runManually } from './runHelpers.ts';
 
 const environment = useTestEnvironment();
-let resident, automation;
+let resident: TestResident;
+let automation: Automation;
 
 beforeEach(async () => {
   resident = await createResident(environment);
@@ -16,15 +23,21 @@ beforeEach(async () => {
 
 describe('the run history', () => {
   it('keeps the actions that ran when the automation is edited', async () => {
-    await sendAutomationUpdate(resident, automation, { actions: [buildAction(resident, 'ventilation', { level: 'high' })] });
+    await sendAutomationUpdate(resident, automation, {
+      actions: [buildAction(resident, 'ventilation', { level: 'high' })],
+    });
 
-    expect(await fetchRuns(resident, automation)).toMatchObject([{ actions: [{ command: { power: true } }], actionResults: ['ok'] }]);
+    expect(await fetchRuns(resident, automation)).toMatchObject([
+      { actions: [{ command: { power: true } }], actionResults: ['ok'] },
+    ]);
   });
 
   it('still describes a device that was removed', async () => {
     await reportDeviceRemoved(resident, 'livingLight');
 
-    const response = await resident.apiClient.get(`/automations/${automation.id}/runs`);
+    const response = await resident.apiClient.get(
+      `/automations/${automation.id}/runs`,
+    );
 
     expect(response.body.devices).toMatchObject([{ name: '거실 조명' }]);
   });
@@ -35,9 +48,15 @@ describe('the run history', () => {
       await insertRun(environment, resident, automation, { status: 'missed' });
     }
 
-    const pages = await fetchPages(resident, `/automations/${automation.id}/runs`);
+    const pages = await fetchPages(
+      resident,
+      `/automations/${automation.id}/runs`,
+    );
 
-    expect(pages).toMatchObject([Array(20).fill({ status: 'missed' }), [{ status: 'completed' }]]);
+    expect(pages).toMatchObject([
+      Array(20).fill({ status: 'missed' }),
+      [{ status: 'completed' }],
+    ]);
   });
 
   it('keeps runs for 90 days', async () => {
@@ -47,6 +66,8 @@ describe('the run history', () => {
 
     await environment.runCronJob('deleteExpiredData');
 
-    expect(await fetchRuns(resident, automation)).toMatchObject([{ triggeredAt: '2030-03-08T01:00:00.000Z' }]);
+    expect(await fetchRuns(resident, automation)).toMatchObject([
+      { triggeredAt: '2030-03-08T01:00:00.000Z' },
+    ]);
   });
 });

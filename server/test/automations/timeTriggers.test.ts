@@ -1,13 +1,28 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import type { Automation } from '../../src/features/automations/schemas.ts';
 import { automations } from '../../src/features/automations/tables.ts';
 import { lockRow, runBlockedOperation } from '../community/rowLocks.ts';
-import { buildTimeCondition, createAutomation, fetchAutomations, fetchRuns, sendAutomationEnabled, sendAutomationUpdate } from '../support/automationFactories.ts';
+import {
+  buildTimeCondition,
+  createAutomation,
+  fetchAutomations,
+  fetchRuns,
+  sendAutomationEnabled,
+  sendAutomationUpdate,
+} from '../support/automationFactories.ts';
 import { fetchDevice } from '../support/deviceRequests.ts';
+import type { TestResident } from '../support/factories.ts';
 import { useTestEnvironment } from '../support/useTestEnvironment.ts';
-import { createScheduledAutomation, firstDueTime, getCommandTargets, runSchedulerAt } from './runHelpers.ts';
+import {
+  createScheduledAutomation,
+  firstDueTime,
+  getCommandTargets,
+  runSchedulerAt,
+} from './runHelpers.ts';
 
 const environment = useTestEnvironment();
-let resident, automation;
+let resident: TestResident;
+let automation: Automation;
 
 beforeEach(async () => {
   ({ resident, automation } = await createScheduledAutomation(environment));
@@ -17,9 +32,15 @@ describe('an automation for 07:00 on weekdays', () => {
   it('turns the light on at 07:00 and schedules the next day', async () => {
     await runSchedulerAt(environment, firstDueTime);
 
-    expect(await fetchDevice(resident, 'livingLight')).toMatchObject({ state: { power: true } });
+    expect(await fetchDevice(resident, 'livingLight')).toMatchObject({
+      state: { power: true },
+    });
     expect(await fetchAutomations(resident)).toMatchObject([
-      { lastResult: '1 of 1 succeeded', lastRunAt: '2030-03-06T22:00:00.000Z', nextRunAt: '2030-03-07T22:00:00.000Z' },
+      {
+        lastResult: '1 of 1 succeeded',
+        lastRunAt: '2030-03-06T22:00:00.000Z',
+        nextRunAt: '2030-03-07T22:00:00.000Z',
+      },
     ]);
   });
 
@@ -33,9 +54,14 @@ describe('an automation for 07:00 on weekdays', () => {
     const secondServer = await environment.startSecondServer();
     environment.clock.setTime(firstDueTime);
 
-    await Promise.all([environment.runCronJob('runScheduler'), environment.runCronJob('runScheduler', secondServer)]);
+    await Promise.all([
+      environment.runCronJob('runScheduler'),
+      environment.runCronJob('runScheduler', secondServer),
+    ]);
 
-    expect(await fetchRuns(resident, automation)).toMatchObject([{ status: 'completed' }]);
+    expect(await fetchRuns(resident, automation)).toMatchObject([
+      { status: 'completed' },
+    ]);
     expect(getCommandTargets(resident)).toEqual(['livingLight']);
   });
 
@@ -64,14 +90,22 @@ describe('after downtime', () => {
     ['07:05', 'completed', ['livingLight']],
     ['07:06', 'missed', []],
     ['11:00', 'missed', []],
-  ])('a restart at %s records the 07:00 run as %s', async (time, status, expectedTargets) => {
-    environment.clock.setTime(`2030-03-07T${time}:00+09:00`);
+  ])(
+    'a restart at %s records the 07:00 run as %s',
+    async (time, status, expectedTargets) => {
+      environment.clock.setTime(`2030-03-07T${time}:00+09:00`);
 
-    await environment.runCronJob('runScheduler', await environment.startSecondServer());
+      await environment.runCronJob(
+        'runScheduler',
+        await environment.startSecondServer(),
+      );
 
-    expect(await fetchRuns(resident, automation)).toMatchObject([{ status, triggeredAt: '2030-03-06T22:00:00.000Z' }]);
-    expect(getCommandTargets(resident)).toEqual(expectedTargets);
-  });
+      expect(await fetchRuns(resident, automation)).toMatchObject([
+        { status, triggeredAt: '2030-03-06T22:00:00.000Z' },
+      ]);
+      expect(getCommandTargets(resident)).toEqual(expectedTargets);
+    },
+  );
 
   it('records each missed weekday and runs only the current one', async () => {
     await runSchedulerAt(environment, '2030-03-11T07:01:00+09:00');
@@ -86,7 +120,9 @@ describe('after downtime', () => {
 
 describe('an edit', () => {
   it('of the time replaces the schedule', async () => {
-    const response = await sendAutomationUpdate(resident, automation, { conditions: [buildTimeCondition('08:30')] });
+    const response = await sendAutomationUpdate(resident, automation, {
+      conditions: [buildTimeCondition('08:30')],
+    });
 
     await runSchedulerAt(environment, firstDueTime);
 
@@ -100,13 +136,17 @@ describe('an edit', () => {
 
     await environment.runCronJob('runScheduler');
 
-    expect(await fetchAutomations(resident)).toMatchObject([{ name: 'Morning', lastResult: '1 of 1 succeeded' }]);
+    expect(await fetchAutomations(resident)).toMatchObject([
+      { name: 'Morning', lastResult: '1 of 1 succeeded' },
+    ]);
   });
 
   it('leaves a disabled automation unscheduled', async () => {
     await sendAutomationEnabled(resident, automation, false);
 
-    const response = await sendAutomationUpdate(resident, automation, { conditions: [buildTimeCondition('09:00')] });
+    const response = await sendAutomationUpdate(resident, automation, {
+      conditions: [buildTimeCondition('09:00')],
+    });
 
     expect(response.body).toMatchObject({ enabled: false, nextRunAt: null });
   });
@@ -114,25 +154,33 @@ describe('an edit', () => {
   it('on an instance with a lagging clock neither repeats the minute nor stops the scheduler', async () => {
     await runSchedulerAt(environment, firstDueTime);
     environment.clock.setTime('2030-03-07T06:59:58+09:00');
-    await sendAutomationUpdate(resident, automation, { conditions: [buildTimeCondition('07:00', [4, 5])] });
+    await sendAutomationUpdate(resident, automation, {
+      conditions: [buildTimeCondition('07:00', [4, 5])],
+    });
 
     await runSchedulerAt(environment, '2030-03-07T07:01:00+09:00');
 
     expect(getCommandTargets(resident)).toEqual(['livingLight']);
     expect(await fetchAutomations(resident)).toMatchObject([
-      { lastRunAt: '2030-03-06T22:00:00.000Z', nextRunAt: '2030-03-07T22:00:00.000Z' },
+      {
+        lastRunAt: '2030-03-06T22:00:00.000Z',
+        nextRunAt: '2030-03-07T22:00:00.000Z',
+      },
     ]);
   });
 });
 
 describe('the scheduler', () => {
   it('locks automations in id order, as state changes do, so that they cannot deadlock', async () => {
-    const earlierAutomation = await createAutomation(resident, { conditions: [buildTimeCondition('06:59')] });
+    const earlierAutomation = await createAutomation(resident, {
+      conditions: [buildTimeCondition('06:59')],
+    });
 
     await runBlockedOperation(environment.db, {
       lockedRow: { table: automations, id: automation.id },
       startOperation: () => runSchedulerAt(environment, firstDueTime),
-      onBlocked: transaction => lockRow(transaction, { table: automations, id: earlierAutomation.id }),
+      onBlocked: transaction =>
+        lockRow(transaction, { table: automations, id: earlierAutomation.id }),
     });
 
     expect(getCommandTargets(resident)).toHaveLength(2);

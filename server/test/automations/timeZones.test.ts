@@ -1,15 +1,24 @@
 import { describe, expect, it } from 'vitest';
-import { buildTimeCondition, createAutomation, fetchRuns } from '../support/automationFactories.ts';
-import { createComplex, createResident } from '../support/factories.ts';
+import {
+  buildTimeCondition,
+  createAutomation,
+  fetchRuns,
+} from '../support/automationFactories.ts';
+import { createResidentInComplex } from '../support/householdRequests.ts';
 import { useTestEnvironment } from '../support/useTestEnvironment.ts';
 import { getCommandTargets, runSchedulerAt } from './runHelpers.ts';
 
 const environment = useTestEnvironment();
 
-async function createAutomationInZone(timeZone, time, weekdays) {
-  const complex = await createComplex(environment, { timeZone });
-  const resident = await createResident(environment, { complex });
-  const automation = await createAutomation(resident, { conditions: [buildTimeCondition(time, weekdays)] });
+async function createAutomationInZone(
+  timeZone: string,
+  time: string,
+  weekdays: number[],
+) {
+  const resident = await createResidentInComplex(environment, { timeZone });
+  const automation = await createAutomation(resident, {
+    conditions: [buildTimeCondition(time, weekdays)],
+  });
   return { resident, automation };
 }
 
@@ -20,14 +29,25 @@ describe('a time condition', () => {
     ['Asia/Seoul', '10:00', [3], '2030-03-13T01:00:00.000Z'],
     ['Asia/Kathmandu', '07:00', [3], '2030-03-06T01:15:00.000Z'],
     ['America/New_York', '21:00', [2], '2030-03-06T02:00:00.000Z'],
-  ])('in %s for %s on weekdays %j is next due at %s', async (timeZone, time, weekdays, expectedTime) => {
-    const { automation } = await createAutomationInZone(timeZone, time, weekdays);
+  ])(
+    'in %s for %s on weekdays %j is next due at %s',
+    async (timeZone, time, weekdays, expectedTime) => {
+      const { automation } = await createAutomationInZone(
+        timeZone,
+        time,
+        weekdays,
+      );
 
-    expect(automation.nextRunAt).toBe(expectedTime);
-  });
+      expect(automation.nextRunAt).toBe(expectedTime);
+    },
+  );
 
   it('runs at 03:30 on the day when daylight saving time omits 02:30', async () => {
-    const { resident } = await createAutomationInZone('America/New_York', '02:30', [7]);
+    const { resident } = await createAutomationInZone(
+      'America/New_York',
+      '02:30',
+      [7],
+    );
 
     await runSchedulerAt(environment, '2030-03-10T03:30:00-04:00');
 
@@ -36,11 +56,17 @@ describe('a time condition', () => {
 
   it('runs once on the day when 01:30 occurs twice', async () => {
     environment.clock.setTime('2030-11-02T12:00:00-04:00');
-    const { resident, automation } = await createAutomationInZone('America/New_York', '01:30', [7]);
+    const { resident, automation } = await createAutomationInZone(
+      'America/New_York',
+      '01:30',
+      [7],
+    );
 
     await runSchedulerAt(environment, '2030-11-03T01:30:00-04:00');
     await runSchedulerAt(environment, '2030-11-03T01:30:00-05:00');
 
-    expect(await fetchRuns(resident, automation)).toMatchObject([{ status: 'completed' }]);
+    expect(await fetchRuns(resident, automation)).toMatchObject([
+      { status: 'completed' },
+    ]);
   });
 });

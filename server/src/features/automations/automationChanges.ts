@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import {
   getSingleRow,
@@ -10,7 +11,8 @@ import type { ActiveMember } from '../access/callers.ts';
 import type { Complex } from '../complexes/tables.ts';
 import { lockOccupancy } from '../households/households.ts';
 import { getAutomation, lockAutomation } from './automationQueries.ts';
-import { computeNextRunAt } from './schedule.ts';
+import { saveAutomation } from './saveAutomation.ts';
+import { computeNextRunAt, findTimeCondition } from './schedule.ts';
 import type { Automation, AutomationInput } from './schemas.ts';
 import { automations } from './tables.ts';
 import { validateAutomation } from './validateAutomation.ts';
@@ -99,17 +101,26 @@ export async function updateAutomation(
     const row = await lockAutomation(transaction, member, automationId);
     await validateAutomation(transaction, member, input);
     const enabled = row.enabled || row.needsEdit;
-    const nextRunAt = enabled
-      ? computeNextRunAt(
+    // An unchanged time condition keeps an occurrence that is due but not yet recorded.
+    const isScheduleUnchanged =
+      row.enabled &&
+      isDeepStrictEqual(
+        findTimeCondition(input.conditions),
+        findTimeCondition(row.conditions),
+      );
+    const nextRunAt = isScheduleUnchanged
+      ? row.nextRunAt
+      : computeNextRunAt(
           input.conditions,
           member.complex.timeZone,
           dependencies.clock.now(),
-        )
-      : null;
-    await transaction
-      .update(automations)
-      .set({ ...input, enabled, needsEdit: false, nextRunAt })
-      .where(eq(automations.id, automationId));
+        );
+    await saveAutomation(transaction, row, {
+      ...input,
+      enabled,
+      needsEdit: false,
+      nextRunAt: enabled ? nextRunAt : null,
+    });
   });
   return getAutomation(dependencies, member, automationId);
 }
@@ -136,10 +147,7 @@ export async function setAutomationEnabled(
             dependencies.clock.now(),
           )
         : null;
-      await transaction
-        .update(automations)
-        .set({ enabled, nextRunAt })
-        .where(eq(automations.id, automationId));
+      await saveAutomation(transaction, row, { enabled, nextRunAt });
     }
   });
   return getAutomation(dependencies, member, automationId);
@@ -166,7 +174,8 @@ export async function removeDeviceFromAutomations(
     .select()
     .from(automations)
     .where(eq(automations.householdId, householdId))
-    .orderBy(automations.id);
+    .orderBy(automations.id)
+    .for('no key update');
   for (const row of rows) {
     const actions = row.actions.filter(action => action.deviceId !== deviceId);
     const hasDeviceCondition = row.conditions.some(
@@ -174,13 +183,10 @@ export async function removeDeviceFromAutomations(
         condition.type === 'deviceState' && condition.deviceId === deviceId,
     );
     const needsEdit = hasDeviceCondition || actions.length === 0;
-    await transaction
-      .update(automations)
-      .set({
-        actions,
-        ...(needsEdit && { needsEdit, enabled: false, nextRunAt: null }),
-      })
-      .where(eq(automations.id, row.id));
+    await saveAutomation(transaction, row, {
+      actions,
+      ...(needsEdit && { needsEdit, enabled: false, nextRunAt: null }),
+    });
   }
 }
 
@@ -199,6 +205,7 @@ export async function rescheduleAutomations(
         isNotNull(automations.nextRunAt),
       ),
     )
+    .orderBy(automations.id)
     .for('no key update');
   for (const row of rows) {
     await transaction

@@ -13,6 +13,7 @@ import { automationRuns, automations } from './tables.ts';
 
 interface ClaimedRun extends HouseholdScope {
   runId: string;
+  automationId: string;
   automationName: string;
   chainDepth: number;
   actions: Action[];
@@ -45,6 +46,7 @@ const prepareRunClaim = definePreparedQuery(executor => {
       runId: claimedRun.id,
       chainDepth: claimedRun.chainDepth,
       actions: claimedRun.actions,
+      automationId: automations.id,
       automationName: automations.name,
       household: households,
       complex: complexes,
@@ -55,6 +57,15 @@ const prepareRunClaim = definePreparedQuery(executor => {
     .innerJoin(complexes, eq(complexes.id, automations.complexId))
     .prepare('claim_automation_run');
 });
+
+// Not part of the claim, which would then lock the run before its automation and deadlock with an edit.
+const prepareLastRunUpdate = definePreparedQuery(executor =>
+  executor
+    .update(automations)
+    .set({ lastRunAt: sql`${sql.placeholder('now')}` })
+    .where(eq(automations.id, sql.placeholder('automationId')))
+    .prepare('update_automation_last_run'),
+);
 
 const prepareProgressUpdate = definePreparedQuery(executor =>
   executor
@@ -136,8 +147,14 @@ export async function executeNextRun(
     minTriggeredAt,
     now,
   });
-  if (run) {
-    await executeActions(dependencies, run);
+  if (!run) {
+    return false;
   }
-  return run !== undefined;
+  // Restarts minRunIntervalMs, which can elapse while the run is queued.
+  await prepareLastRunUpdate(dependencies.db).execute({
+    automationId: run.automationId,
+    now,
+  });
+  await executeActions(dependencies, run);
+  return true;
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import type { ServiceDependencies } from '../../dependencies.ts';
 import { enqueueJob } from '../../jobs/enqueueJob.ts';
@@ -27,6 +27,8 @@ type RunDecision = Pick<
   typeof automationRuns.$inferInsert,
   'status' | 'skipReason' | 'unmetCondition'
 >;
+
+type DecidedRun = RunRequest & RunDecision;
 
 interface DecisionContext {
   now: Date;
@@ -111,6 +113,33 @@ async function loadDecisionContext(
 }
 
 /**
+ * Returns the inserted runs. A minute that already has a run is omitted: it becomes due again when an
+ * instance whose clock lags computes nextRunAt.
+ */
+async function insertRuns(
+  transaction: Transaction,
+  runs: DecidedRun[],
+): Promise<DecidedRun[]> {
+  const rows = await transaction
+    .insert(automationRuns)
+    .values(
+      runs.map(({ automation, ...run }) => ({
+        ...run,
+        automationId: automation.id,
+        complexId: automation.complexId,
+        actions: automation.actions,
+      })),
+    )
+    .onConflictDoNothing({
+      target: [automationRuns.automationId, automationRuns.triggeredAt],
+      where: sql`trigger ->> 'type' = 'time'`,
+    })
+    .returning({ automationId: automationRuns.automationId });
+  const automationIds = new Set(rows.map(row => row.automationId));
+  return runs.filter(run => automationIds.has(run.automation.id));
+}
+
+/**
  * Stores one run for each request, as queued, skipped or missed, and returns the decisions.
  * The caller must hold the row lock of each automation.
  */
@@ -124,18 +153,9 @@ export async function recordRuns(
     ...request,
     ...decideRun(request, context),
   }));
-  await transaction
-    .insert(automationRuns)
-    .values(
-      runs.map(({ automation, ...run }) => ({
-        ...run,
-        automationId: automation.id,
-        complexId: automation.complexId,
-        actions: automation.actions,
-      })),
-    );
+  const insertedRuns = await insertRuns(transaction, runs);
 
-  const queuedAutomations = runs
+  const queuedAutomations = insertedRuns
     .filter(run => run.status === 'queued')
     .map(run => run.automation);
   const queuedAutomationIds = queuedAutomations.map(
@@ -151,7 +171,9 @@ export async function recordRuns(
     await enqueueJob(transaction, 'executeAutomationRuns', { complexId });
   }
   // A queued run emits when it starts.
-  for (const { automation } of runs.filter(run => run.status !== 'queued')) {
+  for (const { automation } of insertedRuns.filter(
+    run => run.status !== 'queued',
+  )) {
     transaction.afterCommit(() =>
       realtime.emitEvent(
         `household:${automation.householdId}`,

@@ -6,13 +6,17 @@ import {
 } from '../complexes/calendar.ts';
 import type { Condition } from './schemas.ts';
 
+export function findTimeCondition(conditions: Condition[]) {
+  return conditions.find(condition => condition.type === 'time');
+}
+
 /** Returns the first instant after `after` that matches the time condition, or null if there is none. */
 export function computeNextRunAt(
   conditions: Condition[],
   timeZone: string,
   after: Date,
 ): Date | null {
-  const condition = conditions.find(candidate => candidate.type === 'time');
+  const condition = findTimeCondition(conditions);
   if (!condition) {
     return null;
   }

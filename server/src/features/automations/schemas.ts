@@ -112,7 +112,7 @@ const skipReasonSchema = z
   ])
   .meta({ id: 'SkipReason' });
 
-export const automationRunSchema = z
+const automationRunSchema = z
   .object({
     id: z.uuid(),
     trigger: conditionSchema,

@@ -3,15 +3,13 @@ import { runTransaction, type Transaction } from '../../db/database.ts';
 import type { ServiceDependencies } from '../../dependencies.ts';
 import { getComplex } from '../complexes/complexes.ts';
 import { recordRuns, type RunRequest } from './recordRuns.ts';
-import { computeNextRunAt } from './schedule.ts';
+import { computeNextRunAt, findTimeCondition } from './schedule.ts';
 import { automations, type AutomationRow } from './tables.ts';
 
 const batchSize = 500;
 
 function buildRunRequests(automation: AutomationRow): RunRequest[] {
-  const trigger = automation.conditions.find(
-    condition => condition.type === 'time',
-  );
+  const trigger = findTimeCondition(automation.conditions);
   return trigger && automation.nextRunAt
     ? [
         {
@@ -65,11 +63,12 @@ async function recordDueBatch(
   transaction: Transaction,
 ): Promise<number> {
   // The row lock and the nextRunAt update in one transaction give each minute to exactly one instance.
+  // Automations are always locked in id order, which prevents deadlocks.
   const rows = await transaction
     .select()
     .from(automations)
     .where(lte(automations.nextRunAt, dependencies.clock.now()))
-    .orderBy(automations.nextRunAt, automations.id)
+    .orderBy(automations.id)
     .limit(batchSize)
     .for('no key update');
   const requests = rows.flatMap(buildRunRequests);
