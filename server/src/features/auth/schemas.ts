@@ -4,6 +4,7 @@ import { describeIssue } from '../../schemas/parseInput.ts';
 import {
   countCodePoints,
   localeSchema,
+  normalizeUnicode,
   sixDigitCodeSchema,
 } from '../../schemas/text.ts';
 import { accountSchema } from '../account/schemas.ts';
@@ -13,7 +14,7 @@ const maxPasswordLength = 128;
 
 export const passwordSchema = z
   .string()
-  .normalize('NFKC')
+  .overwrite(text => normalizeUnicode(text, 'NFKC'))
   .refine(
     password => countCodePoints(password) <= maxPasswordLength,
     describeIssue(

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { inputLimits } from '../../inputLimits.ts';
 import { describeIssue } from '../../schemas/parseInput.ts';
-import { createTextSchema } from '../../schemas/text.ts';
+import { createTextSchema, normalizeUnicode } from '../../schemas/text.ts';
 
 export const emailSchema = z
   .string()
-  .normalize('NFKC')
+  .overwrite(text => normalizeUnicode(text, 'NFKC'))
   .trim()
   .toLowerCase()
   .refine(
