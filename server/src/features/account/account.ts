@@ -1,5 +1,4 @@
 import { eq, sql } from 'drizzle-orm';
-import { getSingleRow } from '../../db/database.ts';
 import type { ServiceDependencies } from '../../dependencies.ts';
 import type { SessionUser } from '../access/callers.ts';
 import { getSessionUser } from '../access/sessionUser.ts';
@@ -8,6 +7,7 @@ import {
   isHomeControlAvailable,
 } from '../complexes/availability.ts';
 import { recordConsent } from '../consent/consent.ts';
+import { getCallingUser } from '../users/getCallingUser.ts';
 import { users } from '../users/tables.ts';
 import type { Account, AccountUpdate } from './schemas.ts';
 
@@ -23,9 +23,7 @@ export async function getAccount(
     hasCurrentConsent,
     isManager,
   } = sessionUser;
-  const user = getSingleRow(
-    await db.select().from(users).where(eq(users.id, userId)),
-  );
+  const user = await getCallingUser(db, userId);
   return {
     id: user.id,
     email: user.authSubject,

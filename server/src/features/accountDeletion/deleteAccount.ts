@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { getSingleRow, runTransaction } from '../../db/database.ts';
+import { runTransaction } from '../../db/database.ts';
 import type { ServiceDependencies } from '../../dependencies.ts';
 import { revokeSocketAccess } from '../../realtime/revokeSocketAccess.ts';
 import type { SessionUser } from '../access/callers.ts';
@@ -7,6 +7,7 @@ import { checkCurrentPassword } from '../auth/passwordChange.ts';
 import { verificationCodes } from '../auth/tables.ts';
 import { memberships } from '../households/tables.ts';
 import { endResidency } from '../occupancy/leaveHousehold.ts';
+import { getCallingUser } from '../users/getCallingUser.ts';
 import { users } from '../users/tables.ts';
 import type { AccountDeletion } from './schemas.ts';
 
@@ -16,9 +17,7 @@ export async function deleteAccount(
   { currentPassword, confirmMoveOut }: AccountDeletion,
 ): Promise<void> {
   const { db, realtime } = dependencies;
-  const user = getSingleRow(
-    await db.select().from(users).where(eq(users.id, sessionUser.userId)),
-  );
+  const user = await getCallingUser(db, sessionUser.userId);
   await checkCurrentPassword(dependencies, user, currentPassword);
   const userComplexes = await db
     .selectDistinct({ id: memberships.complexId })

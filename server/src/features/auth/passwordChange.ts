@@ -3,10 +3,11 @@ import {
   verify as verifyPassword,
 } from '@node-rs/argon2';
 import { and, eq, or } from 'drizzle-orm';
-import { getSingleRow, runTransaction } from '../../db/database.ts';
+import { runTransaction } from '../../db/database.ts';
 import type { ServiceDependencies } from '../../dependencies.ts';
 import { FieldValidationError } from '../../errors.ts';
 import type { SessionUser } from '../access/callers.ts';
+import { getCallingUser } from '../users/getCallingUser.ts';
 import { revokeUserSessions } from '../users/sessions.ts';
 import { users, type User } from '../users/tables.ts';
 import { passwordChecksPerUser } from './rateLimits.ts';
@@ -41,9 +42,7 @@ export async function changePassword(
   idempotencyKey: string,
 ): Promise<void> {
   const { db, realtime } = dependencies;
-  const user = getSingleRow(
-    await db.select().from(users).where(eq(users.id, userId)),
-  );
+  const user = await getCallingUser(db, userId);
   if (user.passwordChangeKey === idempotencyKey) {
     return;
   }
