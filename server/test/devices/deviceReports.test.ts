@@ -8,6 +8,7 @@ import {
 import { createResident } from '../support/factories.ts';
 import { fetchBody } from '../support/householdRequests.ts';
 import { sendBatch, sendReport } from '../support/serviceRequests.ts';
+import { connectSocket } from '../support/SocketRecorder.ts';
 import { useTestEnvironment } from '../support/useTestEnvironment.ts';
 
 const environment = useTestEnvironment();
@@ -94,6 +95,32 @@ describe('report order', () => {
     await sendBatch(resident, [buildRemovalReport(2), report]);
 
     expect(await fetchDevice(resident, 'ventilation')).toBeUndefined();
+  });
+
+  it('an addition between two removals does not restore the device', async () => {
+    const resident = await createResident(environment);
+
+    await sendBatch(resident, [
+      buildRemovalReport(1),
+      buildRemovalReport(3),
+      buildAdditionReport(2),
+    ]);
+
+    expect(await fetchDevice(resident, 'ventilation')).toBeUndefined();
+  });
+
+  it('an older removal does not remove a device that was restored as offline', async () => {
+    const resident = await createResident(environment);
+
+    await sendBatch(resident, [
+      buildRemovalReport(1),
+      { ...buildAdditionReport(3), online: false },
+      buildRemovalReport(2),
+    ]);
+
+    expect(await fetchDevice(resident, 'ventilation')).toMatchObject({
+      online: false,
+    });
   });
 });
 
@@ -189,3 +216,16 @@ it('keeps the history and name of a removed device', async () => {
     devices: [{ name: '환기' }],
   });
 });
+
+it.each([buildAdditionReport(1), buildRemovalReport(1)])(
+  'announces a report of type $type live',
+  async report => {
+    const resident = await createResident(environment);
+    await environment.waitForJobs();
+    const socket = await connectSocket(environment, resident);
+
+    await sendReport(resident, report);
+
+    expect(await socket.waitForEvent('devices:changed')).toEqual({});
+  },
+);

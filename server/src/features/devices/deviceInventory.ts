@@ -52,17 +52,17 @@ export async function upsertDevice(
       .set({ ...description, removedAt: null })
       .where(eq(devices.id, row.id));
   }
-  const hasSameCapabilities = isDeepStrictEqual(
-    resolveCapabilities(row),
-    capabilities,
-  );
+  // An offline device reports no current state, so the stored one stays unless the device was replaced.
+  const keepsStoredState =
+    !online &&
+    !row.removedAt &&
+    isDeepStrictEqual(resolveCapabilities(row), capabilities);
   await applyDeviceState(dependencies, transaction, scope, {
     source: 'sync',
     externalId,
     online,
     observedAt,
-    // The state of an offline device is not current, so the stored one stays while it fits the capabilities.
-    state: !online && hasSameCapabilities ? undefined : state,
+    state: keepsStoredState ? undefined : state,
   });
 }
 
@@ -73,14 +73,15 @@ export async function removeDevice(
   { externalId, observedAt }: { externalId: string; observedAt: Date },
 ): Promise<string | undefined> {
   const row = await lockDeviceRow(transaction, householdId, externalId);
-  if (row.removedAt || observedAt < row.updatedAt) {
+  if (observedAt < (row.removedAt ?? row.updatedAt)) {
     return undefined;
   }
+  // A repeated removal advances removedAt, so that a late addition from before it restores nothing.
   await transaction
     .update(devices)
     .set({ removedAt: observedAt })
     .where(eq(devices.id, row.id));
-  return row.id;
+  return row.removedAt ? undefined : row.id;
 }
 
 export async function markUnlistedDevicesOffline(
