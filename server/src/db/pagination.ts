@@ -6,7 +6,7 @@ import {
   timestampInputSchema,
 } from '../schemas/common.ts';
 
-export const pageSize = 20;
+const pageSize = 20;
 
 /** One row more than a page, which shows whether another page follows. */
 export const pageQueryLimit = pageSize + 1;

@@ -14,7 +14,7 @@ import {
 } from './deviceQueries.ts';
 import { devices, type DeviceRow } from './tables.ts';
 
-export interface DeviceObservation {
+interface DeviceObservation {
   source: ObservationSource;
   externalId: string;
   observedAt: Date;
@@ -38,7 +38,7 @@ const prepareDeviceUpdate = definePreparedQuery(executor =>
 );
 
 /** `state` and `online` each keep their latest observation. Returns undefined if neither is newer. */
-export function mergeObservation(
+function mergeObservation(
   row: DeviceRow,
   { state, online, observedAt }: DeviceObservation,
 ): DeviceRow | undefined {

@@ -79,7 +79,7 @@ export const capabilityDeclarationSchema = z
       "A capability that the device has. The optional properties narrow the driver's defaults.",
   });
 
-export type DeviceKind = z.infer<typeof deviceKindSchema>;
+type DeviceKind = z.infer<typeof deviceKindSchema>;
 export type Capability = z.infer<typeof capabilitySchema>;
 export type RangeCapability = z.infer<typeof rangeCapabilitySchema>;
 export type EnumCapability = z.infer<typeof enumCapabilitySchema>;
