@@ -1,14 +1,24 @@
 import { randomUUID } from 'node:crypto';
+import { eq, sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { lockUser } from '../../src/features/households/households.ts';
 import { memberships } from '../../src/features/households/tables.ts';
+import { users } from '../../src/features/users/tables.ts';
 import {
   deleteAccount,
   fetchAccount,
   fetchSessionStatus,
+  requestVerificationMail,
   signIn,
 } from '../support/accountRequests.ts';
 import { getSuccessBody } from '../support/apiClient.ts';
+import { createAutomation } from '../support/automationFactories.ts';
+import {
+  createComment,
+  createPost,
+  createVote,
+  sendBallot,
+} from '../support/communityFactories.ts';
 import { fetchControlLogs, sendCommand } from '../support/deviceRequests.ts';
 import {
   createHousehold,
@@ -19,9 +29,24 @@ import {
 } from '../support/factories.ts';
 import { fetchBody } from '../support/householdRequests.ts';
 import { sendDuringTransaction } from '../support/sendDuringTransaction.ts';
+import {
+  reserveVisitorCar,
+  setSecurityMode,
+} from '../support/serviceRequests.ts';
 import { useTestEnvironment } from '../support/useTestEnvironment.ts';
 
 const environment = useTestEnvironment();
+
+async function findTablesContaining(text) {
+  await environment.waitForJobs();
+  const { rows } = await environment.db.execute(sql`
+    select tablename, table_to_xml(format('%I.%I', schemaname, tablename)::regclass, false, true, '') as content
+    from pg_tables
+    where schemaname = 'public'`);
+  return rows
+    .filter(({ content }) => content.includes(text))
+    .map(({ tablename }) => tablename);
+}
 
 describe('a deleted account', () => {
   it('loses its sessions and credentials', async () => {
@@ -33,25 +58,39 @@ describe('a deleted account', () => {
     expect((await signIn(environment, user)).status).toBe(422);
   });
 
+  it.each(['userId', 'email', 'displayName'])(
+    'leaves its %s in no table',
+    async property => {
+      const displayName = 'DeletedMember';
+      const head = await createResident(environment);
+      const member = {
+        ...(await createMember(environment, head, { displayName })),
+        displayName,
+      };
+      await requestVerificationMail(environment, member.email, 'passwordReset');
+      await setSecurityMode(member, 'away');
+      await reserveVisitorCar(member);
+      await createAutomation(member);
+      await createPost(member);
+      expect(await findTablesContaining(member[property])).toContain('users');
+
+      await deleteAccount(member);
+
+      expect(await findTablesContaining(member[property])).toEqual([]);
+    },
+  );
+
   it('loses its posts and comments', async () => {
     const head = await createResident(environment);
     const member = await createMember(environment, head);
-    const createPost = author =>
-      getSuccessBody(
-        author.apiClient
-          .post('/posts')
-          .send({ text: '안녕하세요', imageIds: [] }),
-      );
-    const { id } = await createPost(head);
+    const post = await createPost(head);
     await createPost(member);
-    await getSuccessBody(
-      member.apiClient.post(`/posts/${id}/comments`).send({ text: '반가워요' }),
-    );
+    await createComment(member, post);
 
     await deleteAccount(member);
 
     expect((await fetchBody(head, '/posts')).items).toMatchObject([
-      { id, commentCount: 0 },
+      { id: post.id, commentCount: 0 },
     ]);
   });
 
@@ -70,31 +109,30 @@ describe('a deleted account', () => {
   it('stays in the ballot counts of a vote', async () => {
     const resident = await createResident(environment);
     const manager = await createManager(environment, resident.complex);
-    const { id } = await getSuccessBody(
-      manager.apiClient
-        .post('/manager/votes')
-        .send({
-          title: '외벽 도색',
-          description: '',
-          options: ['찬성', '반대'],
-          closeDate: '2030-03-07',
-          closeTime: '09:00',
-        }),
-    );
-    await getSuccessBody(
-      resident.apiClient.put(`/votes/${id}/ballot`).send({ optionIndex: 1 }),
-    );
+    const vote = await createVote(manager);
+    await getSuccessBody(sendBallot(resident, vote, 1));
 
     await getSuccessBody(deleteAccount(resident));
 
-    environment.clock.advanceTime({ days: 1 });
-    expect((await fetchBody(manager, `/votes/${id}`)).ballotCounts).toEqual([
-      0, 1,
-    ]);
+    environment.clock.setTime(vote.closesAt);
+    const { ballotCounts } = await fetchBody(manager, `/votes/${vote.id}`);
+    expect(ballotCounts).toEqual([0, 1, 0]);
   });
 });
 
 describe('account deletion', () => {
+  it('gives 401 to a simultaneous request of the same user', async () => {
+    const user = await createUser(environment);
+
+    const [response] = await sendDuringTransaction(
+      environment,
+      transaction => transaction.delete(users).where(eq(users.id, user.userId)),
+      () => [user.apiClient.patch('/me').send({ locale: 'ko' })],
+    );
+
+    expect(response.status).toBe(401);
+  });
+
   it('needs no current consent', async () => {
     const user = await createUser(environment, { consentVersion: null });
 
@@ -133,16 +171,14 @@ describe('account deletion', () => {
       environment,
       async transaction => {
         await lockUser(transaction, user.userId);
-        await transaction
-          .insert(memberships)
-          .values({
-            userId: user.userId,
-            complexId: household.complexId,
-            householdId: household.id,
-            role: 'head',
-            status: 'active',
-            statusChangedAt: environment.clock.now(),
-          });
+        await transaction.insert(memberships).values({
+          userId: user.userId,
+          complexId: household.complexId,
+          householdId: household.id,
+          role: 'head',
+          status: 'active',
+          statusChangedAt: environment.clock.now(),
+        });
       },
       () => [deleteAccount(user, { confirmMoveOut: false })],
     );

@@ -5,8 +5,8 @@ import { users } from '../../src/features/users/tables.ts';
 import {
   createSecondSession,
   fetchSessionStatus,
-  postAnonymously,
   prepareCredentials,
+  resetPassword,
   signIn,
 } from '../support/accountRequests.ts';
 import { getSuccessBody } from '../support/apiClient.ts';
@@ -17,16 +17,13 @@ import { useTestEnvironment } from '../support/useTestEnvironment.ts';
 
 const environment = useTestEnvironment();
 
-const resetPassword = credentials =>
-  postAnonymously(environment, '/auth/password-reset', credentials);
-
 async function completePasswordReset({ email }) {
   const credentials = await prepareCredentials(
     environment,
     email,
     'passwordReset',
   );
-  await getSuccessBody(resetPassword(credentials));
+  await getSuccessBody(resetPassword(environment, credentials));
   return credentials;
 }
 
@@ -60,7 +57,7 @@ describe('a password reset', () => {
       await createUser(environment),
     );
 
-    const response = await resetPassword({
+    const response = await resetPassword(environment, {
       ...credentials,
       password: randomUUID(),
     });

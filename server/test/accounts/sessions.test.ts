@@ -8,6 +8,7 @@ import {
   fetchSessionStatus,
   generateEmail,
   signIn,
+  signOut,
 } from '../support/accountRequests.ts';
 import { createUser } from '../support/factories.ts';
 import { connectSocket } from '../support/SocketRecorder.ts';
@@ -64,7 +65,7 @@ describe('sign-out', () => {
     const user = await createUser(environment);
     const secondSession = await createSecondSession(environment, user);
 
-    await user.apiClient.delete('/auth/session');
+    await signOut(user);
 
     expect(await fetchSessionStatus(user)).toBe(401);
     expect(await fetchSessionStatus(secondSession)).toBe(200);
@@ -74,7 +75,7 @@ describe('sign-out', () => {
     const user = await createUser(environment);
     const socket = await connectSocket(environment, user);
 
-    await user.apiClient.delete('/auth/session');
+    await signOut(user);
 
     await socket.waitForDisconnect();
     await expect(connectSocket(environment, user)).rejects.toThrow(

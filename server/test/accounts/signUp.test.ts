@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import {
   generateEmail,
-  postAnonymously,
   prepareCredentials,
   requestVerificationMail,
+  resetPassword,
+  signUp,
 } from '../support/accountRequests.ts';
 import { getSuccessBody } from '../support/apiClient.ts';
 import { createUser } from '../support/factories.ts';
@@ -14,18 +15,11 @@ const environment = useTestEnvironment();
 const prepareSignUp = () =>
   prepareCredentials(environment, generateEmail(), 'signUp');
 
-const signUp = credentials =>
-  postAnonymously(environment, '/auth/sign-up', {
-    displayName: '서연',
-    locale: 'ko',
-    ...credentials,
-  });
-
 describe('sign-up', () => {
   it('creates an account without consent or membership', async () => {
     const credentials = await prepareSignUp();
 
-    const response = await signUp(credentials);
+    const response = await signUp(environment, credentials);
 
     expect(response.body.account).toMatchObject({
       email: credentials.email,
@@ -38,9 +32,9 @@ describe('sign-up', () => {
 
   it('returns the same account to a retry', async () => {
     const credentials = await prepareSignUp();
-    const { account } = await getSuccessBody(signUp(credentials));
+    const { account } = await getSuccessBody(signUp(environment, credentials));
 
-    const response = await signUp(credentials);
+    const response = await signUp(environment, credentials);
 
     expect(response.body.account.id).toBe(account.id);
   });
@@ -51,7 +45,7 @@ describe('sign-up', () => {
     ['verificationCode', '12345', 'invalid_code_format'],
     ['displayName', '\u3164', 'required'],
   ])('rejects %s %j as %s', async (path, value, code) => {
-    const response = await signUp({
+    const response = await signUp(environment, {
       ...(await prepareSignUp()),
       [path]: value,
     });
@@ -70,7 +64,9 @@ describe('a verification code', () => {
 
     environment.clock.advanceTime({ seconds });
 
-    expect((await signUp(credentials)).status).toBe(expectedStatus);
+    expect((await signUp(environment, credentials)).status).toBe(
+      expectedStatus,
+    );
   });
 
   it.each([
@@ -85,16 +81,18 @@ describe('a verification code', () => {
 
       await Promise.all(
         Array.from({ length: attemptCount }, () =>
-          signUp({ ...credentials, verificationCode }),
+          signUp(environment, { ...credentials, verificationCode }),
         ),
       );
 
-      expect((await signUp(credentials)).status).toBe(expectedStatus);
+      expect((await signUp(environment, credentials)).status).toBe(
+        expectedStatus,
+      );
     },
   );
 
   it('is not valid for another address', async () => {
-    const response = await signUp({
+    const response = await signUp(environment, {
       ...(await prepareSignUp()),
       email: generateEmail(),
     });
@@ -104,13 +102,9 @@ describe('a verification code', () => {
 
   it('is not valid for another purpose', async () => {
     const credentials = await prepareSignUp();
-    await signUp(credentials);
+    await signUp(environment, credentials);
 
-    const response = await postAnonymously(
-      environment,
-      '/auth/password-reset',
-      credentials,
-    );
+    const response = await resetPassword(environment, credentials);
 
     expect(response.body.code).toBe('invalid_verification_code');
   });

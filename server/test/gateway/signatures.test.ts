@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { rotateGatewaySecret } from '../../src/features/complexes/gatewayEndpoint.ts';
 import { signBody } from '../../src/gateway/signatures.ts';
-import { createApiClient } from '../support/apiClient.ts';
 import { createComplex, createResident } from '../support/factories.ts';
 import {
   fetchEvents,
   sampleReports,
   sendBatch,
+  sendRawBatch,
   sendReport,
   setSecurityMode,
 } from '../support/serviceRequests.ts';
@@ -15,13 +15,6 @@ import { useTestEnvironment } from '../support/useTestEnvironment.ts';
 const environment = useTestEnvironment();
 
 const emptyBatch = '{"reports":[]}';
-
-const postSignedBody = (complex, headers, body = emptyBatch) =>
-  createApiClient(environment.serverUrl)
-    .post(`/gateway/complexes/${complex.id}/reports`)
-    .type('json')
-    .set(headers)
-    .send(body);
 
 const rotateSecret = complex =>
   rotateGatewaySecret(environment.server.dependencies, complex.id, 24);
@@ -43,8 +36,9 @@ it.each([
 ])('gives 401 for a batch with %s', async (_name, buildHeaders) => {
   const complex = await createComplex(environment);
 
-  const response = await postSignedBody(
+  const response = await sendRawBatch(
     complex,
+    emptyBatch,
     buildHeaders(complex.gateway.connection.secret),
   );
 
@@ -54,11 +48,7 @@ it.each([
 it('rejects a signed body that is not JSON', async () => {
   const complex = await createComplex(environment);
 
-  const response = await postSignedBody(
-    complex,
-    signBody([complex.gateway.connection.secret], '{'),
-    '{',
-  );
+  const response = await sendRawBatch(complex, '{');
 
   expect(response.body.code).toBe('malformed_request');
 });

@@ -137,6 +137,15 @@ describe('linking is rejected', () => {
     ]);
   });
 
+  it('for a code that was hashed with another server secret', async () => {
+    const household = await createHousehold(
+      { db: environment.db, serverSecret: randomUUID() },
+      { complex: await createComplex(environment) },
+    );
+
+    expect((await linkNewUser(household)).status).toBe(422);
+  });
+
   it('for a second household', async () => {
     const resident = await createResident(environment);
     const household = await createHousehold(environment, {

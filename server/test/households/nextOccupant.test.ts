@@ -1,6 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { deleteAccount } from '../support/accountRequests.ts';
 import { getSuccessBody } from '../support/apiClient.ts';
+import {
+  createAutomation,
+  sendManualTrigger,
+} from '../support/automationFactories.ts';
+import {
+  createBooking,
+  createFacility,
+} from '../support/communityFactories.ts';
 import { fetchDashboard } from '../support/deviceRequests.ts';
 import { createManager, createResident } from '../support/factories.ts';
 import {
@@ -10,6 +18,8 @@ import {
   requestOccupancyTermination,
 } from '../support/householdRequests.ts';
 import {
+  callElevator,
+  cancelReservation,
   fetchEvents,
   reserveVisitorCar,
   sampleReports,
@@ -47,33 +57,12 @@ async function findNonEmptyLists(resident) {
 }
 
 async function createRecordsOfEveryKind(resident, manager) {
-  const createResource = (user, path, body) =>
-    getSuccessBody(user.apiClient.post(path).send(body));
-  const facility = await createResource(manager, '/manager/facilities', {
-    name: '독서실',
-    description: '',
-    slotMinutes: 60,
-    openHour: 6,
-    closeHour: 22,
-    capacity: 1,
-    maxBookingsPerWeek: 2,
-    closedDates: [],
-    isOpen: true,
-  });
-  await createResource(resident, '/bookings', {
-    facilityId: facility.id,
-    start: '2030-03-07T10:00:00+09:00',
-  });
-  const automation = await createResource(resident, '/automations', {
-    name: '귀가',
-    conditions: [{ type: 'manual' }],
-    actions: [
-      { deviceId: resident.deviceIds.livingLight, command: { power: true } },
-    ],
-  });
-  await createResource(resident, `/automations/${automation.id}/runs`, {});
+  await createBooking(resident, await createFacility(manager));
+  await getSuccessBody(
+    sendManualTrigger(resident, await createAutomation(resident)),
+  );
   const reservation = await getSuccessBody(reserveVisitorCar(resident));
-  await resident.apiClient.delete(`/visitor-cars/${reservation.id}`);
+  await cancelReservation(resident, reservation.id);
   await reserveVisitorCar(resident);
   await sendBatch(resident, Object.values(sampleReports));
   await setSecurityMode(resident, 'away');
@@ -107,6 +96,26 @@ describe.each([
     });
   });
 });
+
+it.each([
+  ['a security mode change', head => setSecurityMode(head, 'away')],
+  ['an elevator call', callElevator],
+])(
+  'hides %s that the gateway confirms after the occupancy ended',
+  async (_name, sendRequest) => {
+    const head = await createResident(environment);
+    head.gateway.onRequest = ({ commandId }) =>
+      commandId && leaveHousehold(head);
+
+    await sendRequest(head);
+
+    const nextOccupant = await createNextOccupant(environment, head);
+    expect(await fetchDashboard(nextOccupant)).toMatchObject({
+      security: { changedAt: null },
+      elevator: { call: null },
+    });
+  },
+);
 
 describe('a report that arrives after the occupancy ended', () => {
   async function replaceOccupant() {

@@ -4,9 +4,9 @@ import { describe, expect, it } from 'vitest';
 import { computeHash } from '../../src/hashing.ts';
 import {
   generateEmail,
-  postAnonymously,
   prepareCredentials,
   signIn,
+  signUp,
 } from '../support/accountRequests.ts';
 import { uploadImage } from '../support/communityFactories.ts';
 import { sendCommand } from '../support/deviceRequests.ts';
@@ -48,11 +48,7 @@ async function sendSignUp() {
     generateEmail(),
     'signUp',
   );
-  const { body } = await postAnonymously(environment, '/auth/sign-up', {
-    ...credentials,
-    displayName: '서연',
-    locale: 'ko',
-  });
+  const { body } = await signUp(environment, credentials);
   return { ...credentials, token: body.token };
 }
 

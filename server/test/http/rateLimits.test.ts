@@ -17,10 +17,14 @@ import {
 import {
   createComplex,
   createHousehold,
+  createManager,
   createResident,
   createUser,
 } from '../support/factories.ts';
-import { linkHousehold } from '../support/householdRequests.ts';
+import {
+  linkHousehold,
+  reissueRegistrationCode,
+} from '../support/householdRequests.ts';
 import { useTestEnvironment } from '../support/useTestEnvironment.ts';
 import { countStatuses, sendIncorrectPassword } from './attempts.ts';
 
@@ -193,6 +197,23 @@ describe('residents who share one IP address', () => {
 
     expect(response.status).toBe(200);
   });
+});
+
+it('accepts a reissued code for a unit that has reached its limit', async () => {
+  const household = await createHousehold(environment);
+  await countStatuses(15, async () =>
+    linkHousehold(await createUser(environment), household, incorrectCode),
+  );
+  const manager = await createManager(environment, household.complex);
+  const { body } = await reissueRegistrationCode(manager, household);
+
+  const response = await linkHousehold(
+    await createUser(environment),
+    household,
+    body,
+  );
+
+  expect(response.status).toBe(200);
 });
 
 it('grants no extra attempt for a refund that follows a reset', async () => {

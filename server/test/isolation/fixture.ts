@@ -13,6 +13,7 @@ import {
 } from '../support/communityFactories.ts';
 import { sendCommand } from '../support/deviceRequests.ts';
 import {
+  cancelReservation,
   publishNotice,
   reportVisitorImage,
   reserveVisitorCar,
@@ -50,9 +51,7 @@ async function createHouseholdRecords({ member }: Callers) {
         amount: energyAmount,
       }),
     ]);
-  await getSuccessBody(
-    member.apiClient.delete(`/visitor-cars/${cancelledReservation.id}`),
-  );
+  await getSuccessBody(cancelReservation(member, cancelledReservation.id));
   assert(visitorImage, 'The visitor event has no image');
   return { automation, visitorImage, reservation };
 }

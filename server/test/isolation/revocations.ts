@@ -1,7 +1,8 @@
 import {
   deleteAccount,
-  postAnonymously,
   prepareCredentials,
+  resetPassword,
+  signOut,
 } from '../support/accountRequests.ts';
 import { createManager, type TestResident } from '../support/factories.ts';
 import {
@@ -19,11 +20,10 @@ type Revocation = (context: {
 
 /** The ways in which the member's session ends. */
 export const sessionRevocations: Record<string, Revocation> = {
-  'sign-out': ({ member }) => member.apiClient.delete('/auth/session'),
+  'sign-out': ({ member }) => signOut(member),
   'a password reset': async ({ environment, member }) =>
-    postAnonymously(
+    resetPassword(
       environment,
-      '/auth/password-reset',
       await prepareCredentials(environment, member.email, 'passwordReset'),
     ),
   'account deletion': ({ member }) => deleteAccount(member),

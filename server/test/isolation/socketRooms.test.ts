@@ -29,7 +29,8 @@ const environment = useTestEnvironment({
 });
 
 const householdNames = ['member', 'head'];
-const complexNames = ['pending', 'member', 'head', 'otherHousehold', 'manager'];
+const residentNames = ['pending', ...householdNames, 'otherHousehold'];
+const complexNames = [...residentNames, 'manager'];
 
 const reportEmergency = ({ head }) => sendReport(head, sampleReports.emergency);
 const sendNotice = ({ manager }) => publishNotice(manager);
@@ -133,7 +134,7 @@ describe.each(['the same', 'another'])('sockets on %s instance', instance => {
     ['event:new', 'an emergency', householdNames, reportEmergency],
     ['push:message', 'an emergency', householdNames, reportEmergency],
     ['notice:new', 'a notice', complexNames, sendNotice],
-    ['push:message', 'a notice', complexNames, sendNotice],
+    ['push:message', 'a notice', residentNames, sendNotice],
     ['post:new', 'a post', complexNames, ({ head }) => createPost(head)],
     [
       'moderation:changed',

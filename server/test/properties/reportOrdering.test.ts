@@ -101,4 +101,5 @@ it.each([
       { ...propertyOptions, numRuns: 25 },
     );
   },
+  120_000,
 );

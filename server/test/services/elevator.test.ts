@@ -54,13 +54,11 @@ describe('a second request', () => {
       environment,
       async transaction => {
         await lockHouseholdExclusively(transaction, householdId);
-        await transaction
-          .insert(elevatorCalls)
-          .values({
-            householdId,
-            status: 'called',
-            observedAt: environment.clock.now(),
-          });
+        await transaction.insert(elevatorCalls).values({
+          householdId,
+          status: 'called',
+          observedAt: environment.clock.now(),
+        });
       },
       () => [callElevator(resident)],
     );

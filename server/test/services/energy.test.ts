@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 import { createResident } from '../support/factories.ts';
 import { fetchBody } from '../support/householdRequests.ts';
 import { sampleReports, sendReport } from '../support/serviceRequests.ts';
+import { connectSocket } from '../support/SocketRecorder.ts';
 import { useTestEnvironment } from '../support/useTestEnvironment.ts';
 
 const environment = useTestEnvironment();
@@ -68,6 +69,7 @@ it('compares the oldest month with the month before and the year before', async 
 it.each([
   { amount: 0 },
   { amount: 1e-15 },
+  { amount: Number.MIN_VALUE },
   { amountUnit: 'MWh' },
   { utility: 'gas' },
 ])(
@@ -81,3 +83,12 @@ it.each([
     expect(months.at(-1).previousMonth.changePercent).toBeNull();
   },
 );
+
+it('announces a reading live', async () => {
+  const resident = await createResident(environment);
+  const socket = await connectSocket(environment, resident);
+
+  await sendReport(resident, sampleReports.energyReading);
+
+  expect(await socket.waitForEvent('energy:changed')).toEqual({});
+});

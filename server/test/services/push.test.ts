@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { sessions } from '../../src/features/users/tables.ts';
-import { deleteAccount } from '../support/accountRequests.ts';
+import { deleteAccount, signOut } from '../support/accountRequests.ts';
 import { getSuccessBody } from '../support/apiClient.ts';
 import {
   createManager,
@@ -118,7 +118,7 @@ it.each([
 
 it.each([
   ['removal', removeMember],
-  ['sign-out', (_head, member) => member.apiClient.delete('/auth/session')],
+  ['sign-out', (_head, member) => signOut(member)],
   ['account deletion', (_head, member) => deleteAccount(member)],
   ['session expiry', () => environment.clock.advanceTime({ days: 90 })],
 ])('sends nothing after %s', async (_name, revokeAccess) => {
@@ -146,15 +146,13 @@ it('logs a failed send, does not retry it and continues with the next recipient'
 describe('a notice to more sessions than one batch', () => {
   async function createResidentWithSessions(sessionCount) {
     const resident = await createResident(environment);
-    await environment.db
-      .insert(sessions)
-      .values(
-        Array.from({ length: sessionCount - 1 }, () => ({
-          userId: resident.userId,
-          tokenHash: randomUUID(),
-          lastUsedAt: environment.clock.now(),
-        })),
-      );
+    await environment.db.insert(sessions).values(
+      Array.from({ length: sessionCount - 1 }, () => ({
+        userId: resident.userId,
+        tokenHash: randomUUID(),
+        lastUsedAt: environment.clock.now(),
+      })),
+    );
     return resident;
   }
 

@@ -8,6 +8,7 @@ import { fetchBody } from '../support/householdRequests.ts';
 import { sendDuringTransaction } from '../support/sendDuringTransaction.ts';
 import {
   buildRequestWithRetry,
+  cancelReservation,
   fetchEvents,
   reserveVisitorCar,
   sampleReports,
@@ -17,8 +18,6 @@ import { useTestEnvironment } from '../support/useTestEnvironment.ts';
 
 const environment = useTestEnvironment();
 
-const cancelReservation = (resident, id) =>
-  resident.apiClient.delete(`/visitor-cars/${id}`);
 const reportEntry = resident =>
   sendReport(resident, sampleReports.vehicleEntry);
 const advanceToEnd = () =>

@@ -49,7 +49,8 @@ export class FakeGateway {
     humidityPercent: 38,
     airQuality: 'good',
   };
-  onRequest?: (request: GatewayRequest) => void;
+  /** The response waits for a returned promise. */
+  onRequest?: (request: GatewayRequest) => unknown;
   readonly requests: GatewayRequest[] = [];
   /** By reservationId. Null is a cancellation. */
   readonly reservations = new Map<string, GatewayReservation | null>();
@@ -182,7 +183,7 @@ export class FakeGateway {
     }
     const request = JSON.parse(body.toString()) as GatewayRequest;
     this.requests.push(request);
-    this.onRequest?.(request);
+    await this.onRequest?.(request);
 
     const isPastDeadline =
       'deadlineAt' in request &&

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Test } from 'supertest';
 import type { Account } from '../../src/features/account/schemas.ts';
 import type {
+  PasswordResetInput,
   SessionGrant,
   VerificationPurpose,
 } from '../../src/features/auth/schemas.ts';
@@ -15,7 +16,7 @@ export function generateEmail(): string {
   return `${randomUUID()}@maru.example`;
 }
 
-export function postAnonymously(
+function postAnonymously(
   { serverUrl }: FactoryContext,
   path: string,
   body: object,
@@ -28,6 +29,28 @@ export function signIn(
   { email, password }: Pick<TestUser, 'email' | 'password'>,
 ): Test {
   return postAnonymously(context, '/auth/session', { email, password });
+}
+
+export function signOut({ apiClient }: TestSession): Test {
+  return apiClient.delete('/auth/session');
+}
+
+export function signUp(
+  context: FactoryContext,
+  input: PasswordResetInput,
+): Test {
+  return postAnonymously(context, '/auth/sign-up', {
+    displayName: '서연',
+    locale: 'ko',
+    ...input,
+  });
+}
+
+export function resetPassword(
+  context: FactoryContext,
+  input: PasswordResetInput,
+): Test {
+  return postAnonymously(context, '/auth/password-reset', input);
 }
 
 export async function createSecondSession(
@@ -76,11 +99,9 @@ export async function fetchSessionStatus({
 }
 
 export function deleteAccount(user: TestUser, overrides: object = {}): Test {
-  return user.apiClient
-    .post('/me/deletion')
-    .send({
-      currentPassword: user.password,
-      confirmMoveOut: true,
-      ...overrides,
-    });
+  return user.apiClient.post('/me/deletion').send({
+    currentPassword: user.password,
+    confirmMoveOut: true,
+    ...overrides,
+  });
 }

@@ -1,9 +1,11 @@
-import sharp from 'sharp';
 import type { Test } from 'supertest';
 import type { Page } from '../../src/db/pagination.ts';
 import type { HouseholdEvent } from '../../src/features/events/schemas.ts';
+import { signBody } from '../../src/gateway/signatures.ts';
 import type { EventType, SecurityMode } from '../../src/schemas/state.ts';
-import type { TestResident, TestUser } from './factories.ts';
+import { createApiClient } from './apiClient.ts';
+import { buildImage } from './communityFactories.ts';
+import type { TestComplex, TestResident, TestUser } from './factories.ts';
 import type { ReportFields } from './gatewayMessages.ts';
 import { fetchBody } from './householdRequests.ts';
 
@@ -51,6 +53,22 @@ export function sendBatch(
   );
 }
 
+/** Sends `body` unchanged, signed with the secret of the complex unless signatureHeaders are given. */
+export function sendRawBatch(
+  { gateway: { connection } }: TestComplex,
+  body: string,
+  signatureHeaders: Record<string, string> = signBody(
+    [connection.secret],
+    body,
+  ),
+): Test {
+  return createApiClient(connection.serverUrl)
+    .post(`/gateway/complexes/${connection.complexId}/reports`)
+    .type('json')
+    .set(signatureHeaders)
+    .send(body);
+}
+
 export async function fetchEvents(
   resident: TestResident,
   type: EventType,
@@ -61,11 +79,7 @@ export async function fetchEvents(
 
 /** Returns the image as signed for `resident`. */
 export async function reportVisitorImage(resident: TestResident) {
-  const bytes = await sharp({
-    create: { width: 960, height: 720, channels: 3, background: 'gray' },
-  })
-    .png()
-    .toBuffer();
+  const bytes = await buildImage(960, 720).png().toBuffer();
   await sendReport(resident, {
     ...sampleReports.visitor,
     imageBase64: bytes.toString('base64'),
@@ -86,26 +100,26 @@ export function reserveVisitorCar(
   user: TestUser,
   overrides: object = {},
 ): Test {
-  return user.apiClient
-    .post('/visitor-cars')
-    .send({
-      plate: '12가3456',
-      date: '2030-03-06',
-      fromHour: 9,
-      toHour: 12,
-      ...overrides,
-    });
+  return user.apiClient.post('/visitor-cars').send({
+    plate: '12가3456',
+    date: '2030-03-06',
+    fromHour: 9,
+    toHour: 12,
+    ...overrides,
+  });
+}
+
+export function cancelReservation(user: TestUser, reservationId: string): Test {
+  return user.apiClient.delete(`/visitor-cars/${reservationId}`);
 }
 
 export function publishNotice(manager: TestUser, overrides: object = {}): Test {
-  return manager.apiClient
-    .post('/manager/notices')
-    .send({
-      title: '단수 안내',
-      body: '물탱크를 청소합니다.',
-      pinned: false,
-      ...overrides,
-    });
+  return manager.apiClient.post('/manager/notices').send({
+    title: '단수 안내',
+    body: '물탱크를 청소합니다.',
+    pinned: false,
+    ...overrides,
+  });
 }
 
 /** Returns a request and its retry, which share one Idempotency-Key. Each is sent when awaited. */
