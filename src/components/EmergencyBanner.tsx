@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { api } from '../api';
+import { useDashboard, useFormatters, useWriteAction } from '../hooks';
+import { createThemedStyles, spacing } from '../theme';
+import { joinDetails } from '../utils/text';
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
+import { Typography } from './Typography';
+import { WriteButton } from './WriteButton';
+
+/** Stays on every screen until this user has acknowledged each emergency. */
+export function EmergencyBanner() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatDateTime } = useFormatters();
+  const [emergency, ...otherEmergencies] =
+    useDashboard().currentData?.unacknowledgedEmergencies ?? [];
+  const [markEventsRead] = api.useMarkEventsReadMutation();
+  const acknowledgeAction = useWriteAction(
+    async () => emergency && markEventsRead({ eventId: emergency.id }).unwrap(),
+  );
+
+  if (emergency?.payload.type !== 'emergency') {
+    return null;
+  }
+  const otherCount = otherEmergencies.length;
+  return (
+    <Row gap={10} style={styles.banner}>
+      <Icon name="alarm-light" size={26} color="textOnBrand" />
+      <Column accessible role="alert" aria-live="assertive" fill>
+        <Typography variant="section" color="textOnBrand">
+          {t(`events.emergencyKinds.${emergency.payload.kind}`)}
+        </Typography>
+        <Typography variant="label" color="textOnBrand">
+          {joinDetails([
+            emergency.payload.room,
+            formatDateTime(emergency.at),
+            otherCount > 0 && t('events.otherEmergencies', { otherCount }),
+          ])}
+        </Typography>
+      </Column>
+      <WriteButton
+        variant="tinted"
+        isCompact
+        label={t('events.acknowledge')}
+        action={acknowledgeAction}
+      />
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    banner: {
+      paddingVertical: 12,
+      paddingHorizontal: spacing.gutter,
+      backgroundColor: colors.danger,
+    },
+  }),
+);
