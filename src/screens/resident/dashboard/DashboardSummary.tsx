@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { Dashboard } from '../../../api';
+import { InlineMessage } from '../../../components';
+import { describeHouseholdStatus } from './describeHouseholdStatus';
+import { EventCards } from './EventCards';
+import { QuickActions } from './QuickActions';
+import { WeatherCard } from './WeatherCard';
+
+export function DashboardSummary({ dashboard }: { dashboard: Dashboard }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      {!dashboard.gatewayOnline && (
+        <InlineMessage
+          tone="warning"
+          icon="lan-disconnect"
+          title={t('dashboard.gatewayOfflineTitle')}
+          message={t('dashboard.gatewayOfflineMessage')}
+        />
+      )}
+      {dashboard.pendingMemberCount > 0 && (
+        <InlineMessage
+          tone="info"
+          icon="account-plus-outline"
+          title={t('dashboard.joinRequests', {
+            count: dashboard.pendingMemberCount,
+          })}
+          onPress={() => navigation.navigate('Members')}
+        />
+      )}
+      <WeatherCard
+        weather={dashboard.weather}
+        statusText={describeHouseholdStatus(t, dashboard.devices)}
+      />
+      <EventCards
+        waitingParcelCount={dashboard.waitingParcelCount}
+        visitors={dashboard.visitors}
+        vehicleEntries={dashboard.vehicleEntries}
+      />
+      <QuickActions
+        security={dashboard.security}
+        elevator={dashboard.elevator}
+      />
+    </>
+  );
+}
