@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { api } from '../../../api';
+import { ControlLogRow, EmptyState, GroupedList } from '../../../components';
+import { useFormatters } from '../../../hooks';
+
+export function ControlHistoryScreen() {
+  const { t } = useTranslation();
+  const { formatDay, formatTime } = useFormatters();
+  const query = api.useControlLogPagesInfiniteQuery();
+  const devices = query.currentData?.pages.flatMap(page => page.devices) ?? [];
+  return (
+    <GroupedList
+      query={query}
+      getGroupTitle={controlLog => formatDay(controlLog.at)}
+      emptyState={
+        <EmptyState
+          icon="history"
+          title={t('history.emptyTitle')}
+          message={t('history.emptyMessage')}
+        />
+      }
+      renderItem={controlLog => (
+        <ControlLogRow
+          showsDeviceName
+          controlLog={controlLog}
+          device={devices.find(({ id }) => id === controlLog.deviceId)}
+          timeText={formatTime(controlLog.at)}
+        />
+      )}
+    />
+  );
+}

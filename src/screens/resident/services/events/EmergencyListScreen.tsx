@@ -1,0 +1,5 @@
+import { EventList } from './EventList';
+
+export function EmergencyListScreen() {
+  return <EventList type="emergency" />;
+}

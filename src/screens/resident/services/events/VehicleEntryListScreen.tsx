@@ -1,0 +1,5 @@
+import { EventList } from './EventList';
+
+export function VehicleEntryListScreen() {
+  return <EventList type="vehicleEntry" />;
+}
