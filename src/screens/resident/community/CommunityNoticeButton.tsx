@@ -1,0 +1,8 @@
+import { api } from '../../../api';
+import { NoticeButton } from '../../../components';
+
+/** Reads the count from the notice list, because a user of the community tabs has no dashboard. */
+export function CommunityNoticeButton() {
+  const { currentData } = api.useNoticePagesInfiniteQuery();
+  return <NoticeButton unreadCount={currentData?.pages[0]?.unreadCount} />;
+}
