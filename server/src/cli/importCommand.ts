@@ -29,6 +29,7 @@ function buildDefaultCodeFilePath(importFilePath: string, now: Date): string {
 function formatSummary(file: HouseholdImportFile, plan: ImportPlan): string {
   const providedCodeCount = plan.newRowsWithCode.length;
   const generatedCodeCount = plan.newRowsWithoutCode.length;
+  const buildings = new Set(file.rows.map(row => row.building));
   const optionalFields = {
     'Floors changed': plan.floorChanges.length,
     'Codes ignored because the household has another': plan.differingCodeCount,
@@ -39,6 +40,7 @@ function formatSummary(file: HouseholdImportFile, plan: ImportPlan): string {
     'Ignored sheets': file.ignoredSheetNames.join(', '),
   };
   return [
+    `Buildings in the file: ${[...buildings].join(', ')}`,
     `New households: ${providedCodeCount + generatedCodeCount}`,
     `Codes from the file: ${providedCodeCount}`,
     `Codes generated: ${generatedCodeCount}`,

@@ -23,15 +23,13 @@ async function signUpResident(serverUrl, inbox) {
   );
   const [, verificationCode] = /Your code is (\d{6})/.exec(inbox.messages[0]);
   const { token } = await getSuccessBody(
-    anonymousClient
-      .post('/auth/sign-up')
-      .send({
-        email,
-        verificationCode,
-        password: randomUUID(),
-        displayName: '서연',
-        locale: 'en',
-      }),
+    anonymousClient.post('/auth/sign-up').send({
+      email,
+      verificationCode,
+      password: randomUUID(),
+      displayName: '서연',
+      locale: 'en',
+    }),
   );
   const apiClient = createApiClient(serverUrl, token);
   await getSuccessBody(apiClient.post('/consent').send({ version }));

@@ -57,6 +57,9 @@ describe('a CSV file', () => {
     ['suffixes', '동,호,층,코드\n101동,1203호,12층,012-345'],
     ['full-width digits', '동,호,층,코드\n１０１,１２０３,１２,０１２３４５'],
     ['a dropped leading zero', '동,호,층,코드\n101,1203,12,12345'],
+    ['a text formula', '동,호,층,코드\n101,1203,12,="012345"'],
+    ['a quoted text formula', '동,호,층,코드\n101,1203,12,"=""012345"""'],
+    ['a footnote', '동,호,층,코드\n101,1203,12,012345\n※ 2030년 1월 기준'],
     ['formatted numbers', '동,호,층,코드\n101.0,"1,203",12.00,"12,345"'],
     ['a repeated header', '동,호,층,코드\n101,1203,12,012345\n동,호,층,코드'],
     ['a total row', '동,호,층,코드\n101,1203,12,012345\n합 계,1,12,'],
@@ -165,6 +168,14 @@ describe('an invalid row', () => {
     [
       '101,1203,1.5,',
       'floor "1.5": Must be a floor such as 12, 12층, B1 or 지하1층',
+    ],
+    [
+      '-,1203,12,',
+      'building "-": Must not be a placeholder for a missing value',
+    ],
+    [
+      '101,NaN,12,',
+      'unit "NaN": Must not be a placeholder for a missing value',
     ],
     ['101,12,1203,', 'floor "1203": Must be B20 to B1, or 1 to 200'],
     ['101,1203,0,', 'floor "0": Must be B20 to B1, or 1 to 200'],

@@ -61,6 +61,7 @@ describe('a first import', () => {
     const { stdout } = await importLines(complex, ['101,1203,12,123456']);
 
     expect(stdout.split('\n')).toEqual([
+      'Buildings in the file: 101',
       'New households: 1',
       'Codes from the file: 1',
       'Codes generated: 0',

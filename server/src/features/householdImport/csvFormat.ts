@@ -12,9 +12,14 @@ function decodeText(bytes: Buffer, encoding: string): string {
   } catch {
     throw new ValidationError(
       'invalid_value',
-      `File is not valid ${encoding} text; pass its encoding with --encoding (euc-kr for a CSV file from Korean Excel, utf-16le for Unicode text)`,
+      `File is not valid ${encoding} text; pass its encoding with --encoding (euc-kr for a CSV file from Korean Excel, utf-16le for Unicode text), or save it as .xlsx`,
     );
   }
+}
+
+/** Exports write `="012345"`, quoted or not, so that Excel keeps the leading zero. */
+function unwrapTextFormulas(text: string): string {
+  return text.replace(/"=""(\d+)"""|="(\d+)"/g, '$1$2');
 }
 
 /** Returns the delimiter that yields the most required columns. csv-parse's delimiter_auto throws on Hangul. */
@@ -30,7 +35,7 @@ function selectDelimiter(lines: string[]): string {
 
 /** Keeps empty rows, so that an index corresponds to the row number that Excel shows. */
 export function parseCsvRows(bytes: Buffer, encoding: string): string[][] {
-  const text = decodeText(bytes, encoding);
+  const text = unwrapTextFormulas(decodeText(bytes, encoding));
   const lines = text.trimEnd().split(lineBreakPattern, maxRowCount + 1);
   assertRowCountAllowed(lines.length);
   try {

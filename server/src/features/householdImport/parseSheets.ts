@@ -43,6 +43,14 @@ function isBlank(cell: string): boolean {
   return normalizeIdentifier(cell) === '';
 }
 
+function isTotalOrFootnote(cells: string[]): boolean {
+  const [firstValue = '', ...otherValues] = cells
+    .map(normalizeIdentifier)
+    .filter(value => value !== '');
+  const isFootnote = firstValue.startsWith('※') && otherValues.length === 0;
+  return isFootnote || totalLabelPattern.test(firstValue);
+}
+
 function createHeaderError({ name, rows }: Sheet): ValidationError {
   const subject = name === undefined ? 'File' : `Sheet "${name}"`;
   return new ValidationError(
@@ -51,7 +59,7 @@ function createHeaderError({ name, rows }: Sheet): ValidationError {
   );
 }
 
-/** Omits empty rows, totals, and the header where it is repeated for each printed page. */
+/** Omits empty rows, totals, footnotes, and the header where it is repeated for each printed page. */
 function extractDataRows(sheet: Sheet, header: HeaderRow): DataRow[] {
   const locationPrefix =
     sheet.name === undefined ? '' : `sheet "${sheet.name}", `;
@@ -64,11 +72,10 @@ function extractDataRows(sheet: Sheet, header: HeaderRow): DataRow[] {
       floor: getCell('floor'),
       registrationCode: getCell('registrationCode'),
     };
-    const firstValue = cells.find(cell => !isBlank(cell)) ?? '';
     if (
       rowIndex <= header.rowIndex ||
       Object.values(values).every(isBlank) ||
-      totalLabelPattern.test(normalizeIdentifier(firstValue)) ||
+      isTotalOrFootnote(cells) ||
       header.titles.every((title, index) => title === cells[index])
     ) {
       return [];

@@ -15,6 +15,10 @@ const datePattern = new RegExp(
   'i',
 );
 
+// These stand for a missing value, but consist of characters that an address may have.
+const placeholderPattern =
+  /^(\p{Dash}+|nan?|inf|null|none|tbd|unknown|미정|미상|없음|공실)$/iu;
+
 /** `1,203`, `1203.0` and `'1203` all become `1203`. */
 function removeNumberFormat(text: string): string {
   return normalizeIdentifier(text)
@@ -40,6 +44,10 @@ const cellSchema = z.string().overwrite(removeNumberFormat);
 
 const requiredCellSchema = cellSchema
   .min(1, 'Must not be empty or merged with another cell')
+  .refine(
+    text => !placeholderPattern.test(text),
+    'Must not be a placeholder for a missing value',
+  )
   .refine(
     text => !datePattern.test(text),
     'Must not be a date; format the column as text and retype the value',
