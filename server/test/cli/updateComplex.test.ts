@@ -22,14 +22,12 @@ function runUpdateCommand(complex, ...options) {
 
 function reserveVisit({ apiClient }) {
   return getSuccessBody(
-    apiClient
-      .post('/visitor-cars')
-      .send({
-        plate: '12가3456',
-        date: '2030-03-07',
-        fromHour: 10,
-        toHour: 12,
-      }),
+    apiClient.post('/visitor-cars').send({
+      plate: '12가3456',
+      date: '2030-03-07',
+      fromHour: 10,
+      toHour: 12,
+    }),
   );
 }
 
@@ -62,6 +60,21 @@ describe('update-complex', () => {
     await runUpdateCommand(resident.complex, '--no-iot');
 
     await expect(recorder.waitForDisconnect()).resolves.toBeUndefined();
+  });
+
+  it('rejects the name and address of another complex', async () => {
+    await createComplex(environment, { name: '푸른마을', address: '세종' });
+    const complex = await createComplex(environment);
+
+    const { stderr } = await runUpdateCommand(
+      complex,
+      '--name=푸른마을',
+      '--address=세종',
+    );
+
+    expect(stderr).toBe(
+      'error: Another complex has name "푸른마을" and address "세종"',
+    );
   });
 
   it('rejects --iot for a complex without a gateway URL', async () => {
@@ -186,19 +199,17 @@ describe('a change from UTC+9 to UTC+8', () => {
     const { apiClient, complex } = await createResident(environment);
     const manager = await createManager(environment, complex);
     const { id: facilityId } = await getSuccessBody(
-      manager.apiClient
-        .post('/manager/facilities')
-        .send({
-          name: 'Gym',
-          description: '',
-          slotMinutes: 60,
-          openHour: 9,
-          closeHour: 18,
-          capacity: 1,
-          maxBookingsPerWeek: 2,
-          closedDates: [],
-          isOpen: true,
-        }),
+      manager.apiClient.post('/manager/facilities').send({
+        name: 'Gym',
+        description: '',
+        slotMinutes: 60,
+        openHour: 9,
+        closeHour: 18,
+        capacity: 1,
+        maxBookingsPerWeek: 2,
+        closedDates: [],
+        isOpen: true,
+      }),
     );
     for (const start of [
       '2030-03-07T09:00:00+09:00',

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import {
   getSingleRow,
   runTransaction,
@@ -39,26 +39,39 @@ function assertGatewayConfigured({
   }
 }
 
-export async function createComplex(
-  { db, config }: OperatorDependencies,
-  settings: ComplexSettings,
-): Promise<{ complex: Complex; gatewaySecret: string }> {
-  assertGatewayConfigured(settings);
-  // A repeated command would add a search result that residents cannot tell from the first.
-  const { name, address } = settings;
-  const matchCount = await db.$count(
+/** Residents cannot distinguish two search results with the same name and address. */
+async function assertUniqueNameAndAddress(
+  transaction: Transaction,
+  { id, name, address }: Complex,
+): Promise<void> {
+  const duplicateCount = await transaction.$count(
     complexes,
-    and(eq(complexes.name, name), eq(complexes.address, address)),
+    and(
+      ne(complexes.id, id),
+      eq(complexes.name, name),
+      eq(complexes.address, address),
+    ),
   );
-  if (matchCount > 0) {
+  if (duplicateCount > 0) {
     throw new ConflictError(
       'invalid_value',
       `Another complex has name "${name}" and address "${address}"`,
     );
   }
-  const complex = getSingleRow(
-    await db.insert(complexes).values(settings).returning(),
-  );
+}
+
+export async function createComplex(
+  { db, config }: OperatorDependencies,
+  settings: ComplexSettings,
+): Promise<{ complex: Complex; gatewaySecret: string }> {
+  assertGatewayConfigured(settings);
+  const complex = await runTransaction(db, async transaction => {
+    const row = getSingleRow(
+      await transaction.insert(complexes).values(settings).returning(),
+    );
+    await assertUniqueNameAndAddress(transaction, row);
+    return row;
+  });
   return {
     complex,
     gatewaySecret: deriveGatewaySecret(
@@ -114,6 +127,9 @@ export async function updateComplex(
         .returning(),
     );
     assertGatewayConfigured(complex);
+    if (changes.name !== undefined || changes.address !== undefined) {
+      await assertUniqueNameAndAddress(transaction, complex);
+    }
 
     const hasNewTimeZone = complex.timeZone !== previousComplex.timeZone;
     const hasNewGateway =
