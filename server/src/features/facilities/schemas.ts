@@ -67,12 +67,10 @@ export const facilityUpdateResultSchema = z
         unit: z.string(),
       }),
     ),
-    affectedBookingsHash: z
-      .string()
-      .meta({
-        description:
-          'Repeat the request with this value to save and cancel affectedBookings.',
-      }),
+    affectedBookingsHash: z.string().meta({
+      description:
+        'Repeat the request with this value to save and cancel affectedBookings.',
+    }),
   })
   .meta({ id: 'FacilityUpdateResult' });
 

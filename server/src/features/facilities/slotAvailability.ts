@@ -6,7 +6,7 @@ import { getActiveHousehold } from '../access/accessRules.ts';
 import type { ComplexMember } from '../access/callers.ts';
 import { getCalendarDate } from '../complexes/calendar.ts';
 import { getFacility } from './facilityQueries.ts';
-import { generateSlots } from './generateSlots.ts';
+import { generateSlots, type TimeRange } from './generateSlots.ts';
 import type { FacilitySlot, SlotList } from './schemas.ts';
 import { bookings, type FacilityRow } from './tables.ts';
 
@@ -47,10 +47,10 @@ export async function computeSlotAvailability(
   const day = DateTime.fromISO(date, { zone: timeZone });
   const household = getActiveHousehold(viewer);
   const countRows = await executor
-    .select({ start: bookings.start, bookingCount: count() })
+    .select({ start: bookings.start, end: bookings.end, bookingCount: count() })
     .from(bookings)
     .where(isBookedDuring(facility.id, day, 'day'))
-    .groupBy(bookings.start);
+    .groupBy(bookings.start, bookings.end);
   const householdBookings = household
     ? await executor
         .select()
@@ -64,15 +64,16 @@ export async function computeSlotAvailability(
     : [];
 
   const slots = generateSlots(facility, date, timeZone).map(slot => {
-    const isInSlot = ({ start }: { start: Date }) =>
-      start.getTime() === slot.start.getTime();
-    const remainingCapacity = Math.max(
-      0,
-      facility.capacity - (countRows.find(isInSlot)?.bookingCount ?? 0),
-    );
+    // A booking that was in progress when the facility was edited can be off the current grid.
+    const overlapsSlot = ({ start, end }: TimeRange) =>
+      start < slot.end && end > slot.start;
+    const bookingCount = countRows
+      .filter(overlapsSlot)
+      .reduce((total, row) => total + row.bookingCount, 0);
+    const remainingCapacity = Math.max(0, facility.capacity - bookingCount);
     const status = getSlotStatus({
       isPast: slot.start <= now,
-      isBookedByHousehold: householdBookings.some(isInSlot),
+      isBookedByHousehold: householdBookings.some(overlapsSlot),
       remainingCapacity,
     });
     return { ...slot, remainingCapacity, status };
