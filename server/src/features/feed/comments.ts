@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import {
   getSingleRow,
   runTransaction,
@@ -19,7 +19,7 @@ import type { ComplexMember } from '../access/callers.ts';
 import { users } from '../users/tables.ts';
 import { getPost, lockVisiblePost } from './postQueries.ts';
 import type { PostComment } from './schemas.ts';
-import { comments } from './tables.ts';
+import { comments, posts } from './tables.ts';
 import { getAuthorColumns, isVisibleTo } from './visibility.ts';
 
 const commentsPerUser: RateLimit = {
@@ -65,21 +65,42 @@ export async function listComments(
   );
 }
 
+/** Must precede any lock of the comment, because deleting a post locks the rows in that order. */
+export async function lockParentPost(
+  transaction: Transaction,
+  { complex }: ComplexMember,
+  commentId: string,
+): Promise<void> {
+  await transaction
+    .select({ id: posts.id })
+    .from(posts)
+    .innerJoin(comments, eq(comments.postId, posts.id))
+    .where(and(eq(comments.id, commentId), eq(posts.complexId, complex.id)))
+    .for('no key update', { of: posts });
+}
+
 /** A comment is visible only while its post is. */
 export async function lockVisibleComment(
   transaction: Transaction,
   viewer: ComplexMember,
   commentId: string,
 ) {
+  await lockParentPost(transaction, viewer, commentId);
   const [comment] = await transaction
-    .select()
+    .select(getTableColumns(comments))
     .from(comments)
-    .where(and(eq(comments.id, commentId), isVisibleTo(viewer, comments)))
-    .for('no key update');
+    .innerJoin(posts, eq(posts.id, comments.postId))
+    .where(
+      and(
+        eq(comments.id, commentId),
+        isVisibleTo(viewer, comments),
+        isVisibleTo(viewer, posts),
+      ),
+    )
+    .for('no key update', { of: comments });
   if (!comment) {
     throw new NotFoundError('Comment', commentId);
   }
-  await lockVisiblePost(transaction, viewer, comment.postId);
   return comment;
 }
 
@@ -90,6 +111,14 @@ export async function createComment(
   idempotencyKey: string,
 ): Promise<PostComment> {
   const { userId: authorId, complex } = author;
+  const hasRequestKey = and(
+    eq(comments.authorId, authorId),
+    eq(comments.idempotencyKey, idempotencyKey),
+  );
+  const [originalComment] = await selectComments(db, author, hasRequestKey);
+  if (originalComment) {
+    return originalComment;
+  }
   await rateLimiter.consumeAttempt(commentsPerUser, authorId);
   await runTransaction(db, async transaction => {
     await lockVisiblePost(transaction, author, postId);
@@ -106,16 +135,7 @@ export async function createComment(
       .onConflictDoNothing();
   });
   realtime.emitEvent(`complex:${complex.id}`, 'post:changed', { postId });
-  return getSingleRow(
-    await selectComments(
-      db,
-      author,
-      and(
-        eq(comments.authorId, authorId),
-        eq(comments.idempotencyKey, idempotencyKey),
-      ),
-    ),
-  );
+  return getSingleRow(await selectComments(db, author, hasRequestKey));
 }
 
 export async function deleteComment(

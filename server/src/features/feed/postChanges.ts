@@ -42,7 +42,14 @@ export async function createPost(
 ): Promise<Post> {
   const { db, clock, rateLimiter, realtime } = dependencies;
   const { userId: authorId, complex } = author;
-  await rateLimiter.consumeAttempt(postsPerUser, authorId);
+  const hasRequestKey = and(
+    eq(posts.authorId, authorId),
+    eq(posts.idempotencyKey, idempotencyKey),
+  );
+  const isRetry = (await db.$count(posts, hasRequestKey)) > 0;
+  if (!isRetry) {
+    await rateLimiter.consumeAttempt(postsPerUser, authorId);
+  }
   await runTransaction(db, async transaction => {
     const [post] = await transaction
       .insert(posts)
@@ -67,12 +74,7 @@ export async function createPost(
   const rows = await db
     .select({ id: posts.id })
     .from(posts)
-    .where(
-      and(
-        eq(posts.authorId, authorId),
-        eq(posts.idempotencyKey, idempotencyKey),
-      ),
-    );
+    .where(hasRequestKey);
   return getPost(dependencies, author, getSingleRow(rows).id);
 }
 

@@ -37,14 +37,12 @@ export async function uploadPostImage(
   await rateLimiter.consumeAttempt(uploadsPerUser, uploader.userId);
   const id = generateId();
   const encodedImage = await encodeImage(fileBytes);
-  await db
-    .insert(postImages)
-    .values({
-      id,
-      ...encodedImage,
-      uploaderId: uploader.userId,
-      createdAt: clock.now(),
-    });
+  await db.insert(postImages).values({
+    id,
+    ...encodedImage,
+    uploaderId: uploader.userId,
+    createdAt: clock.now(),
+  });
   return signPostImage(config.serverSecret, uploader, id);
 }
 

@@ -4,12 +4,10 @@ import { idSchema } from '../../schemas/common.ts';
 export const imageSchema = z
   .object({
     id: z.uuid(),
-    url: z
-      .string()
-      .meta({
-        description:
-          'Relative to the API address, and valid only for this session.',
-      }),
+    url: z.string().meta({
+      description:
+        'Relative to the API address, and valid only for this session.',
+    }),
     thumbnailUrl: z.string(),
   })
   .meta({ id: 'SignedImage' });

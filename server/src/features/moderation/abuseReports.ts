@@ -5,7 +5,7 @@ import { NotFoundError } from '../../errors.ts';
 import type { RealtimeServer } from '../../realtime/RealtimeServer.ts';
 import type { ComplexMember } from '../access/callers.ts';
 import { recordAuditEntry } from '../auditLog/recordAuditEntry.ts';
-import { lockVisibleComment } from '../feed/comments.ts';
+import { lockParentPost, lockVisibleComment } from '../feed/comments.ts';
 import { lockVisiblePost } from '../feed/postQueries.ts';
 import { comments, posts, type ContentTable } from '../feed/tables.ts';
 import type { AbuseReportInput, ReviewInput } from './schemas.ts';
@@ -92,16 +92,29 @@ export async function reviewContent(
 ): Promise<void> {
   const table = contentTables[contentType];
   await runTransaction(db, async transaction => {
+    if (contentType === 'comment') {
+      await lockParentPost(transaction, manager, contentId);
+    }
     const [content] = await transaction
-      .update(table)
-      .set({ hidden: decision === 'hide', reportCount: 0 })
+      .select()
+      .from(table)
       .where(
         and(eq(table.id, contentId), eq(table.complexId, manager.complex.id)),
       )
-      .returning();
+      .for('no key update');
     if (!content) {
       throw new NotFoundError('Content', contentId);
     }
+    const hidden = decision === 'hide';
+    const isAlreadyReviewed =
+      content.reportCount === 0 && content.hidden === hidden;
+    if (isAlreadyReviewed) {
+      return;
+    }
+    await transaction
+      .update(table)
+      .set({ hidden, reportCount: 0 })
+      .where(eq(table.id, contentId));
     await transaction
       .update(abuseReports)
       .set({ reviewedAt: clock.now() })
@@ -115,7 +128,9 @@ export async function reviewContent(
       action: `${contentType}.${decision}`,
       targetId: contentId,
     });
-    transaction.afterCommit(() => emitVisibilityChange(realtime, content));
+    transaction.afterCommit(() =>
+      emitVisibilityChange(realtime, { ...content, hidden }),
+    );
   });
   realtime.emitEvent(
     `managers:${manager.complex.id}`,
