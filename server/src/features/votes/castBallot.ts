@@ -4,6 +4,7 @@ import type { ServiceDependencies } from '../../dependencies.ts';
 import { FieldValidationError } from '../../errors.ts';
 import type { ActiveMember } from '../access/callers.ts';
 import { lockOccupancy } from '../households/households.ts';
+import { countHouseholds } from './countHouseholds.ts';
 import { lockOpenVote } from './lockOpenVote.ts';
 import type { BallotInput, Vote } from './schemas.ts';
 import { ballots, votes } from './tables.ts';
@@ -49,7 +50,11 @@ export async function castBallot(
         .values({ ...ballot, voteId, householdId: household.id });
       await transaction
         .update(votes)
-        .set({ totalBallotCount: vote.totalBallotCount + 1 })
+        .set({
+          totalBallotCount: vote.totalBallotCount + 1,
+          // The household can be newer than the vote.
+          householdCount: await countHouseholds(transaction, complex.id),
+        })
         .where(eq(votes.id, voteId));
     }
   });

@@ -1,7 +1,7 @@
 import { and, count, eq, lte } from 'drizzle-orm';
 import { runTransaction, type Transaction } from '../../db/database.ts';
 import type { ServiceDependencies } from '../../dependencies.ts';
-import { households } from '../households/tables.ts';
+import { countHouseholds } from './countHouseholds.ts';
 import { ballots, votes, type VoteRow } from './tables.ts';
 
 async function closeVote(
@@ -21,10 +21,7 @@ async function closeVote(
         (_, index) =>
           countRows.find(row => row.optionIndex === index)?.ballotCount ?? 0,
       ),
-      householdCount: await transaction.$count(
-        households,
-        eq(households.complexId, vote.complexId),
-      ),
+      householdCount: await countHouseholds(transaction, vote.complexId),
     })
     .where(eq(votes.id, vote.id));
 }

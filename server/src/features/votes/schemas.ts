@@ -54,13 +54,10 @@ export const voteInputSchema = z
 export const ballotInputSchema = z
   .object({
     optionIndex: z.int(),
-    optionText: z
-      .string()
-      .optional()
-      .meta({
-        description:
-          'Rejects the ballot if a manager has edited the option meanwhile.',
-      }),
+    optionText: z.string().optional().meta({
+      description:
+        'Rejects the ballot if a manager has edited the option meanwhile.',
+    }),
   })
   .meta({ id: 'BallotInput' });
 

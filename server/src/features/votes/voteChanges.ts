@@ -5,7 +5,7 @@ import type { ServiceDependencies } from '../../dependencies.ts';
 import { ConflictError, FieldValidationError } from '../../errors.ts';
 import type { ComplexMember } from '../access/callers.ts';
 import { getInstantAt, parseMinuteOfDay } from '../complexes/calendar.ts';
-import { households } from '../households/tables.ts';
+import { countHouseholds } from './countHouseholds.ts';
 import { lockOpenVote } from './lockOpenVote.ts';
 import type { Vote, VoteInput } from './schemas.ts';
 import { votes, type VoteRow } from './tables.ts';
@@ -48,30 +48,24 @@ export async function createVote(
 ): Promise<Vote> {
   const { db, clock, realtime } = dependencies;
   const { userId, complex } = manager;
-  await db
-    .insert(votes)
-    .values({
-      ...resolveVoteFields(input, complex.timeZone, clock.now()),
-      complexId: complex.id,
-      householdCount: await db.$count(
-        households,
-        eq(households.complexId, complex.id),
-      ),
-      createdBy: userId,
-      idempotencyKey,
-    })
-    .onConflictDoNothing();
-  const vote = getSingleRow(
-    await db
-      .select()
-      .from(votes)
-      .where(
-        and(
-          eq(votes.createdBy, userId),
-          eq(votes.idempotencyKey, idempotencyKey),
-        ),
-      ),
+  const hasRequestKey = and(
+    eq(votes.createdBy, userId),
+    eq(votes.idempotencyKey, idempotencyKey),
   );
+  // A retry is not validated again, because closesAt can have passed.
+  if ((await db.$count(votes, hasRequestKey)) === 0) {
+    await db
+      .insert(votes)
+      .values({
+        ...resolveVoteFields(input, complex.timeZone, clock.now()),
+        complexId: complex.id,
+        householdCount: await countHouseholds(db, complex.id),
+        createdBy: userId,
+        idempotencyKey,
+      })
+      .onConflictDoNothing();
+  }
+  const vote = getSingleRow(await db.select().from(votes).where(hasRequestKey));
   realtime.emitEvent(`complex:${complex.id}`, 'vote:changed', {
     voteId: vote.id,
   });
