@@ -10,6 +10,7 @@ import {
   createAutomation,
   fetchAutomations,
   fetchRuns,
+  sendAutomationUpdate,
 } from '../support/automationFactories.ts';
 import { fetchControlLogs } from '../support/deviceRequests.ts';
 import { createResident, type TestResident } from '../support/factories.ts';
@@ -100,6 +101,22 @@ describe('a run', () => {
       ]);
     },
   );
+
+  it('records an appliance action as unavailable after the complex loses that feature', async () => {
+    await sendAutomationUpdate(resident, automation, {
+      actions: [buildAction(resident, 'airConditioner', { mode: 'cool' })],
+    });
+    await environment.db
+      .update(complexes)
+      .set({ features: [] })
+      .where(eq(complexes.id, resident.complex.id));
+
+    await runManually(environment, resident, automation);
+
+    expect(await fetchRuns(resident, automation)).toMatchObject([
+      { actionResults: ['unavailable'] },
+    ]);
+  });
 
   it('shows the results so far while it is running', async () => {
     await pauseAtSecondAction(async () => {

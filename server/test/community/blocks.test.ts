@@ -1,18 +1,33 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import type { Post } from '../../src/features/feed/schemas.ts';
 import { getSuccessBody } from '../support/apiClient.ts';
 import { createComment, createPost } from '../support/communityFactories.ts';
-import { createResident } from '../support/factories.ts';
+import {
+  createResident,
+  type TestResident,
+  type TestUser,
+} from '../support/factories.ts';
+import { leaveHousehold } from '../support/householdRequests.ts';
 import { useTestEnvironment } from '../support/useTestEnvironment.ts';
-import { createCommunityWithPost, fetchItems, leaveHousehold } from './communityRequests.ts';
+import { createCommunityWithPost, fetchItems } from './communityRequests.ts';
 
 const environment = useTestEnvironment();
-let author, viewer, manager, post;
+let author: TestResident;
+let viewer: TestResident;
+let manager: TestUser;
+let post: Post;
 
 beforeEach(async () => {
-  ({ resident: author, otherResident: viewer, manager, post } = await createCommunityWithPost(environment));
+  ({
+    resident: author,
+    otherResident: viewer,
+    manager,
+    post,
+  } = await createCommunityWithPost(environment));
 });
 
-const sendBlock = ({ userId }) => viewer.apiClient.put(`/blocked-users/${userId}`);
+const sendBlock = ({ userId }: TestUser) =>
+  viewer.apiClient.put(`/blocked-users/${userId}`);
 
 describe('blocking an author', () => {
   it("hides the author's posts from the caller only", async () => {
@@ -28,8 +43,12 @@ describe('blocking an author', () => {
 
     await sendBlock(author);
 
-    expect(await fetchItems(viewer, `/posts/${ownPost.id}/comments`)).toEqual([]);
-    expect(await fetchItems(viewer, '/posts')).toMatchObject([{ commentCount: 0 }]);
+    expect(await fetchItems(viewer, `/posts/${ownPost.id}/comments`)).toEqual(
+      [],
+    );
+    expect(await fetchItems(viewer, '/posts')).toMatchObject([
+      { commentCount: 0 },
+    ]);
   });
 
   it('twice lists the author once', async () => {
@@ -50,7 +69,7 @@ describe('blocking an author', () => {
   });
 
   it('works after the author has moved out', async () => {
-    await leaveHousehold(author);
+    await getSuccessBody(leaveHousehold(author));
 
     await sendBlock(author);
 
@@ -60,9 +79,12 @@ describe('blocking an author', () => {
   it.each([
     ['the caller', 422, () => viewer],
     ['a resident of another complex', 404, () => createResident(environment)],
-  ])('who is %s is rejected with %i', async (_description, expectedStatus, getUser) => {
-    const response = await sendBlock(await getUser());
+  ])(
+    'who is %s is rejected with %i',
+    async (_description, expectedStatus, getUser) => {
+      const response = await sendBlock(await getUser());
 
-    expect(response.status).toBe(expectedStatus);
-  });
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
 });

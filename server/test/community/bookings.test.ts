@@ -1,16 +1,39 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import type {
+  Booking,
+  Facility,
+} from '../../src/features/facilities/schemas.ts';
 import { facilities } from '../../src/features/facilities/tables.ts';
-import { createBooking, createFacility, defaultSlotStart, sendBooking } from '../support/communityFactories.ts';
-import { createMember } from '../support/factories.ts';
+import {
+  createBooking,
+  createFacility,
+  defaultSlotStart,
+  sendBooking,
+} from '../support/communityFactories.ts';
+import {
+  createMember,
+  type TestResident,
+  type TestUser,
+} from '../support/factories.ts';
 import { useTestEnvironment } from '../support/useTestEnvironment.ts';
-import { createCommunityWithFacility, fetchItems } from './communityRequests.ts';
+import {
+  createCommunityWithFacility,
+  fetchItems,
+} from './communityRequests.ts';
 import { runBlockedOperation } from './rowLocks.ts';
 
 const environment = useTestEnvironment();
-let resident, otherResident, manager, facility;
+let resident: TestResident;
+let otherResident: TestResident;
+let manager: TestUser;
+let facility: Facility;
 
 beforeEach(async () => {
-  ({ resident, otherResident, manager, facility } = await createCommunityWithFacility(environment, { openHour: 6, closedDates: ['2030-03-09'] }));
+  ({ resident, otherResident, manager, facility } =
+    await createCommunityWithFacility(environment, {
+      openHour: 6,
+      closedDates: ['2030-03-09'],
+    }));
 });
 
 describe('a booking', () => {
@@ -20,7 +43,13 @@ describe('a booking', () => {
     await createBooking(resident, facility);
 
     expect(await fetchItems(member, '/bookings')).toMatchObject([
-      { facilityName: 'Tennis court', start: '2030-03-07T01:00:00.000Z', end: '2030-03-07T02:00:00.000Z', status: 'booked', isCancellable: true },
+      {
+        facilityName: 'Tennis court',
+        start: '2030-03-07T01:00:00.000Z',
+        end: '2030-03-07T02:00:00.000Z',
+        status: 'booked',
+        isCancellable: true,
+      },
     ]);
     expect(await fetchItems(otherResident, '/bookings')).toEqual([]);
   });
@@ -28,10 +57,12 @@ describe('a booking', () => {
   it('moves to the past list when it ends', async () => {
     const booking = await createBooking(resident, facility);
 
-    environment.clock.setTime(booking.end);
+    environment.clock.setTime('2030-03-07T11:00:00+09:00');
 
     expect(await fetchItems(resident, '/bookings')).toEqual([]);
-    expect(await fetchItems(resident, '/bookings?period=past')).toMatchObject([{ id: booking.id, isCancellable: false }]);
+    expect(await fetchItems(resident, '/bookings?period=past')).toMatchObject([
+      { id: booking.id, isCancellable: false },
+    ]);
   });
 
   it.each([
@@ -40,12 +71,19 @@ describe('a booking', () => {
     ['at closeHour', '2030-03-07T18:00', 'slot_not_offered'],
     ['on a closed date', '2030-03-09T10:00', 'slot_not_offered'],
     ['at the current time', '2030-03-06T10:00', 'slot_in_past'],
-  ])('that starts %s (%s) is rejected as %s', async (_description, localTime, code) => {
-    const response = await sendBooking(resident, facility, `${localTime}:00+09:00`);
+  ])(
+    'that starts %s (%s) is rejected as %s',
+    async (_description, localTime, code) => {
+      const response = await sendBooking(
+        resident,
+        facility,
+        `${localTime}:00+09:00`,
+      );
 
-    expect(response.status).toBe(422);
-    expect(response.body.fields).toMatchObject([{ path: 'start', code }]);
-  });
+      expect(response.status).toBe(422);
+      expect(response.body.fields).toMatchObject([{ path: 'start', code }]);
+    },
+  );
 
   it('is rejected if the slot starts while the request waits for the facility lock', async () => {
     const response = await runBlockedOperation(environment.db, {
@@ -59,20 +97,27 @@ describe('a booking', () => {
 
   it.each([
     ['another household', 'slot_full', () => otherResident],
-    ['the same household', 'slot_already_booked', () => createMember(environment, resident)],
-  ])('of a booked slot by %s is rejected as %s', async (_description, expectedCode, getUser) => {
-    await createBooking(resident, facility);
+    [
+      'the same household',
+      'slot_already_booked',
+      () => createMember(environment, resident),
+    ],
+  ])(
+    'of a booked slot by %s is rejected as %s',
+    async (_description, expectedCode, getUser) => {
+      await createBooking(resident, facility);
 
-    const response = await sendBooking(await getUser(), facility);
+      const response = await sendBooking(await getUser(), facility);
 
-    expect(response.status).toBe(409);
-    expect(response.body.code).toBe(expectedCode);
-  });
+      expect(response.status).toBe(409);
+      expect(response.body.code).toBe(expectedCode);
+    },
+  );
 });
 
 describe('a household at the weekly limit', () => {
   const sundaySlotStart = '2030-03-10T17:00:00+09:00';
-  let booking;
+  let booking: Booking;
 
   beforeEach(async () => {
     booking = await createBooking(resident, facility);
@@ -89,7 +134,11 @@ describe('a household at the weekly limit', () => {
   });
 
   it('can book Monday 06:00, which is still Sunday in UTC', async () => {
-    const response = await sendBooking(resident, facility, '2030-03-10T21:00:00Z');
+    const response = await sendBooking(
+      resident,
+      facility,
+      '2030-03-10T21:00:00Z',
+    );
 
     expect(response.status).toBe(200);
   });
@@ -110,8 +159,9 @@ describe('a household at the weekly limit', () => {
 });
 
 describe('a cancellation', () => {
-  let booking;
-  const sendCancellation = () => resident.apiClient.delete(`/bookings/${booking.id}`);
+  let booking: Booking;
+  const sendCancellation = () =>
+    resident.apiClient.delete(`/bookings/${booking.id}`);
 
   beforeEach(async () => {
     booking = await createBooking(resident, facility);
@@ -131,7 +181,9 @@ describe('a cancellation', () => {
     const response = await sendCancellation();
 
     expect(response.status).toBe(204);
-    expect(await fetchItems(resident, '/bookings')).toMatchObject([{ status: 'cancelled', cancelledByManager: false }]);
+    expect(await fetchItems(resident, '/bookings')).toMatchObject([
+      { status: 'cancelled', cancelledByManager: false },
+    ]);
   });
 
   it('at the start of the slot is rejected', async () => {

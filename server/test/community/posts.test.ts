@@ -1,28 +1,48 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { buildPostInput, createComment, createPost, sendPost } from '../support/communityFactories.ts';
-import { createMember } from '../support/factories.ts';
+import type { Post } from '../../src/features/feed/schemas.ts';
+import {
+  buildPostInput,
+  createComment,
+  createPost,
+  sendPost,
+} from '../support/communityFactories.ts';
+import {
+  createMember,
+  type TestResident,
+  type TestUser,
+} from '../support/factories.ts';
 import { connectSocket } from '../support/SocketRecorder.ts';
 import { useTestEnvironment } from '../support/useTestEnvironment.ts';
 import { createCommunity, fetchItems, sendLike } from './communityRequests.ts';
 
 const environment = useTestEnvironment();
-let resident, otherResident, manager;
+let resident: TestResident;
+let otherResident: TestResident;
+let manager: TestUser;
 
 beforeEach(async () => {
   ({ resident, otherResident, manager } = await createCommunity(environment));
 });
 
-const sendPostUpdate = (user, post) => user.apiClient.put(`/posts/${post.id}`).send(buildPostInput({ text: 'All taken' }));
-const sendPostDeletion = (user, post) => user.apiClient.delete(`/posts/${post.id}`);
+const sendPostUpdate = (user: TestUser, post: Post) =>
+  user.apiClient
+    .put(`/posts/${post.id}`)
+    .send(buildPostInput({ text: 'All taken' }));
+const sendPostDeletion = (user: TestUser, post: Post) =>
+  user.apiClient.delete(`/posts/${post.id}`);
 
 describe('a new post', () => {
   it('identifies its author by display name and not by unit', async () => {
     await createPost(resident);
 
-    const [post] = await fetchItems(otherResident, '/posts');
+    const [post] = await fetchItems<Post>(otherResident, '/posts');
 
-    expect(post.author).toEqual({ id: resident.userId, displayName: '서연', isManager: false });
+    expect(post?.author).toEqual({
+      id: resident.userId,
+      displayName: '서연',
+      isManager: false,
+    });
   });
 
   it('marks an author who is a manager', async () => {
@@ -44,7 +64,11 @@ describe('a new post', () => {
   it.each([
     ['too_long', 'text', '가'.repeat(2001)],
     ['required', 'text', ' \u200b\n'],
-    ['too_many_images', 'imageIds', Array.from({ length: 6 }, () => randomUUID())],
+    [
+      'too_many_images',
+      'imageIds',
+      Array.from({ length: 6 }, () => randomUUID()),
+    ],
     ['image_unavailable', 'imageIds', [randomUUID()]],
   ])('is rejected with %s on %s and not saved', async (code, path, value) => {
     const response = await sendPost(resident, { [path]: value });
@@ -64,7 +88,7 @@ describe('a new post', () => {
 });
 
 describe('an existing post', () => {
-  let post;
+  let post: Post;
 
   beforeEach(async () => {
     post = await createPost(resident);
@@ -75,7 +99,11 @@ describe('an existing post', () => {
 
     const response = await sendPostUpdate(resident, post);
 
-    expect(response.body).toMatchObject({ text: 'All taken', createdAt: '2030-03-06T01:00:00.000Z', editedAt: '2030-03-06T01:05:00.000Z' });
+    expect(response.body).toMatchObject({
+      text: 'All taken',
+      createdAt: '2030-03-06T01:00:00.000Z',
+      editedAt: '2030-03-06T01:05:00.000Z',
+    });
   });
 
   it('leaves the feed when its author deletes it', async () => {
@@ -89,7 +117,7 @@ describe('an existing post', () => {
   describe.each([
     ['edited', sendPostUpdate, 'post:changed'],
     ['deleted', sendPostDeletion, 'post:removed'],
-  ])('that is %s', (_description, sendChange, eventName) => {
+  ] as const)('that is %s', (_description, sendChange, eventName) => {
     it(`emits ${eventName}`, async () => {
       const socket = await connectSocket(environment, otherResident);
 
@@ -99,7 +127,10 @@ describe('an existing post', () => {
     });
 
     it.each([
-      ['a member of the same household', () => createMember(environment, resident)],
+      [
+        'a member of the same household',
+        () => createMember(environment, resident),
+      ],
       ['a manager', () => manager],
     ])('by %s stays unchanged', async (_role, getUser) => {
       const response = await sendChange(await getUser(), post);
@@ -118,7 +149,9 @@ describe('an existing post', () => {
   });
 
   it("loses only the caller's like when that is removed", async () => {
-    await Promise.all([resident, otherResident].map(user => sendLike(user, post, true)));
+    await Promise.all(
+      [resident, otherResident].map(user => sendLike(user, post, true)),
+    );
 
     const response = await sendLike(resident, post, false);
 

@@ -1,6 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { runTransaction, type Database, type Transaction } from '../../src/db/database.ts';
+import {
+  runTransaction,
+  type Database,
+  type Transaction,
+} from '../../src/db/database.ts';
 import { waitUntil } from '../support/waitUntil.ts';
 
 interface RowReference {
@@ -15,8 +19,15 @@ interface BlockedOperation<Result> {
 }
 
 /** Throws if another transaction holds the lock. */
-export async function lockRow(transaction: Transaction, { table, id }: RowReference): Promise<void> {
-  await transaction.select().from(table).where(eq(table.id, id)).for('no key update', { noWait: true });
+export async function lockRow(
+  transaction: Transaction,
+  { table, id }: RowReference,
+): Promise<void> {
+  await transaction
+    .select()
+    .from(table)
+    .where(eq(table.id, id))
+    .for('no key update', { noWait: true });
 }
 
 /** Holds the lock of lockedRow until the operation waits for it and onBlocked has finished. */

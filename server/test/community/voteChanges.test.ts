@@ -1,33 +1,58 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { sendBallot, sendVote } from '../support/communityFactories.ts';
+import type { Vote, VoteInput } from '../../src/features/votes/schemas.ts';
+import {
+  defaultVoteClosesAt,
+  sendBallot,
+  sendVote,
+} from '../support/communityFactories.ts';
+import type { TestResident, TestUser } from '../support/factories.ts';
 import { useTestEnvironment } from '../support/useTestEnvironment.ts';
-import { createCommunityWithVote, fetchItems, fetchVote, sendVoteUpdate } from './communityRequests.ts';
+import {
+  createCommunityWithVote,
+  fetchItems,
+  fetchVote,
+  sendVoteUpdate,
+} from './communityRequests.ts';
 
 const environment = useTestEnvironment();
-let resident, manager, vote;
+let resident: TestResident;
+let manager: TestUser;
+let vote: Vote;
 
 beforeEach(async () => {
   ({ resident, manager, vote } = await createCommunityWithVote(environment));
 });
 
-const sendVoteDeletion = () => manager.apiClient.delete(`/manager/votes/${vote.id}`);
+const sendVoteDeletion = () =>
+  manager.apiClient.delete(`/manager/votes/${vote.id}`);
 
 describe('a new vote', () => {
   it("closes at closeDate and closeTime in the complex's time zone", () => {
-    expect(vote).toMatchObject({ closesAt: '2030-03-08T09:00:00.000Z', closeDate: '2030-03-08', closeTime: '18:00' });
+    expect(vote).toMatchObject({
+      closesAt: '2030-03-08T09:00:00.000Z',
+      closeDate: '2030-03-08',
+      closeTime: '18:00',
+    });
   });
 });
 
 describe.each([
-  ['creating', overrides => sendVote(manager, overrides)],
-  ['editing', overrides => sendVoteUpdate(manager, vote, overrides)],
+  ['creating', (overrides: Partial<VoteInput>) => sendVote(manager, overrides)],
+  [
+    'editing',
+    (overrides: Partial<VoteInput>) => sendVoteUpdate(manager, vote, overrides),
+  ],
 ])('%s a vote', (_description, sendInput) => {
   it.each([
     [{ options: ['A'] }, 'options', 'invalid_option_count'],
     [{ options: [...'ABCDEFG'] }, 'options', 'invalid_option_count'],
     [{ options: ['A', ' A '] }, 'options', 'duplicate_options'],
     [{ options: ['A', ' '] }, 'options.1', 'required'],
-    [{ closeDate: '2030-03-06', closeTime: '10:00' }, 'closeDate', 'close_time_in_past'],
+    [
+      { closeDate: '2030-03-06', closeTime: '10:00' },
+      'closeDate',
+      'close_time_in_past',
+    ],
   ])('with %j is rejected on %s as %s', async (overrides, path, code) => {
     const response = await sendInput(overrides);
 
@@ -38,7 +63,9 @@ describe.each([
 
 describe('a vote without ballots', () => {
   it('can get other options', async () => {
-    const response = await sendVoteUpdate(manager, vote, { options: ['Yes', 'No'] });
+    const response = await sendVoteUpdate(manager, vote, {
+      options: ['Yes', 'No'],
+    });
 
     expect(response.body.options).toEqual(['Yes', 'No']);
   });
@@ -56,7 +83,11 @@ describe('a vote with a ballot', () => {
   });
 
   it.each([
-    ['reordering its options', () => sendVoteUpdate(manager, vote, { options: vote.options.toReversed() })],
+    [
+      'reordering its options',
+      () =>
+        sendVoteUpdate(manager, vote, { options: vote.options.toReversed() }),
+    ],
     ['its deletion', sendVoteDeletion],
   ])('rejects %s', async (_description, sendRequest) => {
     const response = await sendRequest();
@@ -68,15 +99,20 @@ describe('a vote with a ballot', () => {
   it('keeps the ballot when closesAt is extended', async () => {
     await sendVoteUpdate(manager, vote, { closeDate: '2030-03-09' });
 
-    environment.clock.setTime(vote.closesAt);
+    environment.clock.setTime(defaultVoteClosesAt);
 
-    expect(await fetchVote(resident, vote)).toMatchObject({ status: 'open', ballot: { optionIndex: 0 } });
+    expect(await fetchVote(resident, vote)).toMatchObject({
+      status: 'open',
+      ballot: { optionIndex: 0 },
+    });
   });
 
   it('cannot be extended after closesAt', async () => {
-    environment.clock.setTime(vote.closesAt);
+    environment.clock.setTime(defaultVoteClosesAt);
 
-    const response = await sendVoteUpdate(manager, vote, { closeDate: '2030-03-09' });
+    const response = await sendVoteUpdate(manager, vote, {
+      closeDate: '2030-03-09',
+    });
 
     expect(response.body.code).toBe('vote_closed');
   });

@@ -24,6 +24,9 @@ import {
 /** The Thursday after defaultTestTime. */
 export const defaultSlotStart = '2030-03-07T10:00:00+09:00';
 
+/** The Friday after defaultTestTime. */
+export const defaultVoteClosesAt = '2030-03-08T18:00:00+09:00';
+
 export function buildImage(width = 64, height = 48): Sharp {
   return sharp({ create: { width, height, channels: 3, background: 'teal' } });
 }
@@ -158,7 +161,7 @@ export function createBooking(
   return getSuccessBody(sendBooking(resident, facility, start));
 }
 
-/** By default, the vote closes on the Friday after defaultTestTime. */
+/** By default, the vote closes at defaultVoteClosesAt. */
 export function buildVoteInput(overrides: Partial<VoteInput> = {}): VoteInput {
   return {
     title: 'Recycling day',
