@@ -99,6 +99,15 @@ describe('a CSV file in EUC-KR', () => {
     ]);
   });
 
+  it('can contain a syllable that only CP949 has', async () => {
+    // A title row: 더샾
+    const titleBytes = Buffer.from('b4f598de0a', 'hex');
+
+    const file = await readCsv(Buffer.concat([titleBytes, bytes]), 'euc-kr');
+
+    expect(file.rows).toEqual([{ building: '가', unit: '1', floor: 1 }]);
+  });
+
   it('is otherwise rejected with a message that names --encoding', async () => {
     await expect(readCsv(bytes)).rejects.toThrow('--encoding');
   });

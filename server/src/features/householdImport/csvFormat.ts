@@ -1,3 +1,5 @@
+// Node's TextDecoder lacks the CP949 syllables, such as 샾, that Korean Excel writes as euc-kr.
+import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { CsvError, parse as parseCsv } from 'csv-parse/sync';
 import { ValidationError } from '../../errors.ts';
 import { findMissingColumns, headerSearchRowCount } from './header.ts';
