@@ -31,7 +31,10 @@ export default defineConfig(({ mode }) => ({
     outDir: '../build/preview',
     emptyOutDir: true,
     chunkSizeWarningLimit: 2_000,
-    rolldownOptions: { moduleTypes: { '.js': 'jsx' as const } },
+    rolldownOptions: {
+      checks: { moduleLevelDirective: false },
+      moduleTypes: { '.js': 'jsx' as const },
+    },
   },
   server: {
     port: 5173,

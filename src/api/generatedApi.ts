@@ -300,7 +300,7 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/events`,
         params: {
           cursor: queryArg.cursor,
-          type: queryArg.type,
+          type: queryArg['type'],
         },
       }),
     }),
@@ -1625,7 +1625,8 @@ export type SkipReason =
   | 'conditionDeviceOffline'
   | 'minRunInterval'
   | 'alreadyRunning'
-  | 'maxChainDepth';
+  | 'maxChainDepth'
+  | 'automationChanged';
 export type ActionResult =
   'ok' | 'failed' | 'timeout' | 'offline' | 'unavailable';
 export type AutomationRun = {

@@ -33,6 +33,14 @@ export interface components {
       /** @enum {number} */
       facilityDescriptionLength: 200;
       /** @enum {number} */
+      minSlotMinutes: 10;
+      /** @enum {number} */
+      slotMinutes: 1440;
+      /** @enum {number} */
+      facilityCapacity: 1000;
+      /** @enum {number} */
+      weeklyBookingCount: 100;
+      /** @enum {number} */
       voteTitleLength: 100;
       /** @enum {number} */
       voteDescriptionLength: 1000;

@@ -53,8 +53,9 @@ export function useFormatters() {
     formatTime,
     formatCalendarDate,
     formatDay,
-    formatTimeRange: (start: string, end: string) => `${formatTime(start)}–${formatTime(end)}`,
-formatDateTime: (instant: string) =>
+    formatTimeRange: (start: string, end: string) =>
+      `${formatTime(start)}–${formatTime(end)}`,
+    formatDateTime: (instant: string) =>
       `${formatDay(instant)} ${formatTime(instant)}`,
     formatNumber: (value: number) =>
       value.toLocaleString(locale, { maximumFractionDigits: 3 }),

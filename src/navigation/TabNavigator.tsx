@@ -82,7 +82,12 @@ export function TabNavigator() {
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
-        tabBarBadgeStyle: { color: colors.textOnBrand },
+        tabBarBadgeStyle: {
+          color: colors.textOnBrand,
+          fontFamily: fontFamilies.semiBold,
+          fontSize: 12,
+          end: -8,
+        },
         tabBarStyle: { height: tabBarHeight + insets.bottom },
         ...tabOptions[route.name],
       })}

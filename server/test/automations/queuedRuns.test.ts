@@ -86,7 +86,7 @@ describe('a queued run of a time trigger', () => {
 
       expect(await executeQueuedRuns()).toEqual([]);
       expect(await fetchRuns(resident, automation)).toMatchObject([
-        { status: 'skipped' },
+        { status: 'skipped', skipReason: 'automationChanged' },
       ]);
     },
   );
@@ -135,7 +135,7 @@ describe('a queued run of a manual trigger', () => {
     await reportDeviceRemoved(resident, 'livingLight');
 
     expect(await fetchRuns(resident, automation)).toMatchObject([
-      { status: 'skipped' },
+      { status: 'skipped', skipReason: 'automationChanged' },
     ]);
   });
 });

@@ -25,7 +25,11 @@ async function updateQueuedRun(
   const isRunnable = isTriggerValid && actions.length > 0;
   await transaction
     .update(automationRuns)
-    .set(isRunnable ? { actions } : { status: 'skipped' })
+    .set(
+      isRunnable
+        ? { actions }
+        : { status: 'skipped', skipReason: 'automationChanged' },
+    )
     .where(eq(automationRuns.id, run.id));
   if (isRunnable) {
     // The run's original job does not claim it while this transaction holds its row lock.

@@ -109,6 +109,7 @@ const skipReasonSchema = z
     'minRunInterval',
     'alreadyRunning',
     'maxChainDepth',
+    'automationChanged',
   ])
   .meta({ id: 'SkipReason' });
 

@@ -21,11 +21,14 @@ const facilitySettingsSchema = z.object({
     allowEmpty: true,
     multiline: true,
   }),
-  slotMinutes: z.int().min(10).max(1440),
+  slotMinutes: z
+    .int()
+    .min(inputLimits.minSlotMinutes)
+    .max(inputLimits.slotMinutes),
   openHour: z.int().min(0).max(23),
   closeHour: z.int().min(1).max(24),
-  capacity: z.int().min(1).max(1000),
-  maxBookingsPerWeek: z.int().min(1).max(100),
+  capacity: z.int().min(1).max(inputLimits.facilityCapacity),
+  maxBookingsPerWeek: z.int().min(1).max(inputLimits.weeklyBookingCount),
   closedDates: z
     .array(calendarDateSchema)
     .max(400)

@@ -25,7 +25,7 @@ export const votes = pgTable(
     status: text({ enum: ['open', 'closed'] })
       .notNull()
       .default('open'),
-    /** Households in the complex, counted when the vote is created and again when it closes. */
+    /** Households in the complex, counted at creation, at each first ballot and at the close. */
     householdCount: integer().notNull(),
     totalBallotCount: integer().notNull().default(0),
     /** Ballots per option. Not computed until the vote closes, so that no query can reveal it earlier. */

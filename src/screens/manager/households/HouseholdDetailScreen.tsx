@@ -68,15 +68,13 @@ export function HouseholdDetailScreen({
               household={household}
             />
             {household.members.length > 0 && (
-              <>
-                <Section title={t('titles.Members')}>
-                  {household.members.map(member => (
-                    <MemberCard key={member.membershipId} member={member} />
-                  ))}
-                </Section>
-                <OccupancyTerminationButton household={household} />
-              </>
+              <Section title={t('titles.Members')}>
+                {household.members.map(member => (
+                  <MemberCard key={member.membershipId} member={member} />
+                ))}
+              </Section>
             )}
+            <OccupancyTerminationButton household={household} />
           </>
         )}
       </QueryContent>
