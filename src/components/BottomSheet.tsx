@@ -15,7 +15,8 @@ interface BottomSheetProps {
   footer?: ReactNode;
 }
 
-export function BottomSheet({
+/** For content that scrolls by itself, such as a virtualised list. */
+export function BottomSheetFrame({
   title,
   onClose,
   children,
@@ -53,13 +54,20 @@ export function BottomSheet({
               onPress={onClose}
             />
           </Row>
-          <ScrollView contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          {children}
           {footer ? <ActionBar>{footer}</ActionBar> : null}
         </View>
       </View>
     </Modal>
+  );
+}
+
+export function BottomSheet({ children, ...frameProps }: BottomSheetProps) {
+  const styles = useStyles();
+  return (
+    <BottomSheetFrame {...frameProps}>
+      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+    </BottomSheetFrame>
   );
 }
 

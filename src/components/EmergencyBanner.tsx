@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { api } from '../api';
-import { useDashboard, useFormatters, useWriteAction } from '../hooks';
+import {
+  useAnnouncement,
+  useDashboardField,
+  useFormatters,
+  useWriteAction,
+} from '../hooks';
 import { createThemedStyles, spacing } from '../theme';
 import { joinDetails } from '../utils/text';
 import { Icon } from './Icon';
@@ -15,26 +20,31 @@ export function EmergencyBanner() {
   const styles = useStyles();
   const { formatDateTime } = useFormatters();
   const [emergency, ...otherEmergencies] =
-    useDashboard().currentData?.unacknowledgedEmergencies ?? [];
+    useDashboardField('unacknowledgedEmergencies') ?? [];
   const [markEventsRead] = api.useMarkEventsReadMutation();
   const acknowledgeAction = useWriteAction(
     async () => emergency && markEventsRead({ eventId: emergency.id }).unwrap(),
   );
 
-  if (emergency?.payload.type !== 'emergency') {
+  const payload =
+    emergency?.payload.type === 'emergency' ? emergency.payload : undefined;
+  const title = payload && t(`events.emergencyKinds.${payload.kind}`);
+  useAnnouncement(title);
+
+  if (!emergency || !payload) {
     return null;
   }
   const otherCount = otherEmergencies.length;
   return (
     <Row gap={10} style={styles.banner}>
       <Icon name="alarm-light" size={26} color="textOnBrand" />
-      <Column accessible role="alert" aria-live="assertive" fill>
+      <Column accessible role="alert" fill>
         <Typography variant="section" color="textOnBrand">
-          {t(`events.emergencyKinds.${emergency.payload.kind}`)}
+          {title}
         </Typography>
         <Typography variant="label" color="textOnBrand">
           {joinDetails([
-            emergency.payload.room,
+            payload.room,
             formatDateTime(emergency.at),
             otherCount > 0 && t('events.otherEmergencies', { otherCount }),
           ])}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useIsOffline } from '../hooks';
+import { useAnnouncement, useIsOffline } from '../hooks';
 import { useAppSelector } from '../store/storeHooks';
 import { createThemedStyles, spacing } from '../theme';
 import { Icon } from './Icon';
@@ -14,6 +14,10 @@ export function OfflineBanner() {
   const isNetworkConnected = useAppSelector(
     state => state.connectivity.isNetworkConnected,
   );
+  const message = t(
+    isNetworkConnected ? 'offline.noServer' : 'offline.noNetwork',
+  );
+  useAnnouncement(isOffline ? message : undefined);
   if (!isOffline) {
     return null;
   }
@@ -21,14 +25,14 @@ export function OfflineBanner() {
     <Row
       accessible
       role="alert"
-      aria-live="polite"
+
       gap={8}
       style={styles.banner}
     >
       <Icon name="cloud-off-outline" size={18} color="warning" />
       <Column fill>
         <Typography variant="label" color="warning">
-          {t(isNetworkConnected ? 'offline.noServer' : 'offline.noNetwork')}
+          {message}
         </Typography>
       </Column>
     </Row>

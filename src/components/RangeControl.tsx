@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
@@ -36,6 +36,7 @@ export function RangeControl({
   // Displayed until onChange settles. The control then returns to `value`.
   const [draftValue, setDraftValue] = useState<number>();
   const displayedValue = draftValue ?? value;
+  const isSliding = useRef(false);
 
   const commitValue = useDebouncedCallback(async (newValue: number) => {
     await onChange(newValue);
@@ -86,9 +87,20 @@ export function RangeControl({
           maximumValue={max}
           step={step}
           disabled={disabled}
-          onSlidingStart={commitValue.cancel}
-          onValueChange={rawValue => setDraftValue(snapValue(rawValue))}
-          onSlidingComplete={changeValue}
+          onSlidingStart={() => {
+            isSliding.current = true;
+            commitValue.cancel();
+          }}
+          // A screen reader or a keyboard changes the value without a sliding gesture.
+          onValueChange={rawValue =>
+            isSliding.current
+              ? setDraftValue(snapValue(rawValue))
+              : changeValue(rawValue)
+          }
+          onSlidingComplete={rawValue => {
+            isSliding.current = false;
+            changeValue(rawValue);
+          }}
           minimumTrackTintColor={colors.brand}
           maximumTrackTintColor={colors.controlOutline}
           thumbTintColor={colors.brand}

@@ -1,4 +1,5 @@
 export * from './useAccount';
+export * from './useAnnouncement';
 export * from './useAppEnvironment';
 export * from './useColumnCount';
 export * from './useConfirmation';

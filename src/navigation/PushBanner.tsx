@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PushData } from '../api/generatedSchemas';
 import { Card, Column, IconButton, IconDisc, ListRow } from '../components';
+import { useAnnouncement } from '../hooks';
 import { useAppDispatch, useAppSelector } from '../store/storeHooks';
 import { setPushMessage } from '../store/toastSlice';
 import { shadows, spacing } from '../theme';
@@ -34,13 +35,11 @@ export function PushBanner() {
   const dispatch = useAppDispatch();
   const message = useAppSelector(state => state.toasts.pushMessage);
 
+  useAnnouncement(message ? `${message.title}. ${message.body}` : undefined);
   useEffect(() => {
     if (!message) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(
-      `${message.title}. ${message.body}`,
-    );
     const timer = setTimeout(
       () => dispatch(setPushMessage(null)),
       displayDurationMs,

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Icon, Row, Typography } from '../components';
+import { useAnnouncement } from '../hooks';
 import { useAppDispatch, useAppSelector } from '../store/storeHooks';
 import { setToast } from '../store/toastSlice';
 import { radii, shadows, spacing, useThemeColors } from '../theme';
@@ -15,11 +16,11 @@ export function ToastHost() {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(state => state.toasts.toast);
 
+  useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       () => dispatch(setToast(null)),
       displayDurationsMs[toast.tone],

@@ -1,5 +1,10 @@
 import Checkbox from 'expo-checkbox';
-import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import { Column, Row, Typography } from '../../components';
 import { createThemedStyles, radii, sizes, useThemeColors } from '../../theme';
 
@@ -18,13 +23,15 @@ export function ConsentItem({
 }: ConsentItemProps) {
   const styles = useStyles();
   const colors = useThemeColors();
+  // Leaves room for both checkboxes on a small screen.
+  const maxHeight = Math.max(88, (useWindowDimensions().height - 500) / 2);
   return (
     <Column>
       <ScrollView
         nestedScrollEnabled
         persistentScrollbar
         tabIndex={0}
-        style={styles.document}
+        style={[styles.document, { maxHeight }]}
       >
         <Typography variant="detail" color="textPrimary" style={styles.text}>
           {text}
@@ -55,7 +62,6 @@ export function ConsentItem({
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     document: {
-      maxHeight: 132,
       borderRadius: radii.field,
       backgroundColor: colors.inputBackground,
     },

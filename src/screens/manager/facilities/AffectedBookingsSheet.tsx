@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
 import type { FacilityUpdateResult } from '../../../api';
 import {
-  BottomSheet,
+  BottomSheetFrame,
   InlineMessage,
-  ListRow,
-  RowGroup,
   SubmitButton,
+  TitleRow,
 } from '../../../components';
 import { useFormatters, type FormSubmitAction } from '../../../hooks';
+import { spacing } from '../../../theme';
 
 interface AffectedBookingsSheetProps {
   bookings: FacilityUpdateResult['affectedBookings'];
@@ -23,7 +24,7 @@ export function AffectedBookingsSheet({
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   return (
-    <BottomSheet
+    <BottomSheetFrame
       title={t('facilityEditor.affectedTitle', { count: bookings.length })}
       onClose={onClose}
       footer={
@@ -34,20 +35,29 @@ export function AffectedBookingsSheet({
         />
       }
     >
-      <InlineMessage
-        tone="warning"
-        icon="alert-outline"
-        title={t('facilityEditor.affectedMessage')}
-      />
-      <RowGroup>
-        {bookings.map(booking => (
-          <ListRow
-            key={booking.id}
-            title={t('household.address', booking)}
-            subtitle={formatDateTime(booking.start)}
+      <FlatList
+        tabIndex={0}
+        data={bookings}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <InlineMessage
+            tone="warning"
+            icon="alert-outline"
+            title={t('facilityEditor.affectedMessage')}
           />
-        ))}
-      </RowGroup>
-    </BottomSheet>
+        }
+        renderItem={({ item: { building, unit, start } }) => (
+          <TitleRow
+            titleVariant="rowTitle"
+            title={t('household.address', { building, unit })}
+            subtitle={formatDateTime(start)}
+          />
+        )}
+      />
+    </BottomSheetFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.card, padding: spacing.gutter, paddingTop: 0 },
+});

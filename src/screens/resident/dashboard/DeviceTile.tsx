@@ -11,7 +11,12 @@ import {
   Touchable,
   Typography,
 } from '../../../components';
-import { useDeviceCommand, useFormatters, useLocale } from '../../../hooks';
+import {
+  useAnnouncement,
+  useDeviceCommand,
+  useFormatters,
+  useLocale,
+} from '../../../hooks';
 import { sizes, useThemeColors } from '../../../theme';
 import { getDeviceAppearance } from '../../../utils/appearances';
 import {
@@ -30,6 +35,7 @@ function UnmemoizedDeviceTile({ device }: { device: Device }) {
   const { formatDateTime } = useFormatters();
   const { sendCommand, isPending, isDisabled, failureMessage } =
     useDeviceCommand(device);
+  useAnnouncement(failureMessage);
   const name = getDeviceName(device, locale);
   const statusText = device.online
     ? describeDeviceStatus(device, locale)
@@ -78,7 +84,7 @@ function UnmemoizedDeviceTile({ device }: { device: Device }) {
           {failureMessage !== undefined && (
             <Typography
               role="alert"
-              aria-live="polite"
+
               variant="label"
               color="danger"
             >
