@@ -1,0 +1,6 @@
+export * from './accountBuilders';
+export * from './dataBuilders';
+export * from './deviceBuilders';
+export * from './renderApp';
+export * from './setUpFakes';
+export * from './userActions';

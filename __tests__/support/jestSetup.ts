@@ -1,0 +1,12 @@
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+const consoleSpies = [
+  jest.spyOn(console, 'error'),
+  jest.spyOn(console, 'warn'),
+];
+
+afterEach(() => {
+  expect(consoleSpies.flatMap(spy => spy.mock.calls)).toEqual([]);
+});
