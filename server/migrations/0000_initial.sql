@@ -13,6 +13,7 @@ CREATE TABLE "verification_codes" (
 	"code_hash" text NOT NULL,
 	"attempt_count" integer NOT NULL,
 	"consumed" boolean NOT NULL,
+	"idempotency_key" text,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "verification_codes_email_purpose_pk" PRIMARY KEY("email","purpose")
 );

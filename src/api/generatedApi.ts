@@ -56,6 +56,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/auth/verification-codes`,
         method: 'POST',
         body: queryArg.verificationRequest,
+        headers: {
+          'idempotency-key': queryArg['idempotency-key'],
+        },
       }),
     }),
     signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
@@ -739,6 +742,8 @@ export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
 export type RequestVerificationCodeApiResponse = unknown;
 export type RequestVerificationCodeApiArg = {
+  /** Created once per user action. A repeated key returns the first result. */
+  'idempotency-key': string;
   verificationRequest: VerificationRequest;
 };
 export type SignUpApiResponse = /** status 200 Success */ SessionGrant;

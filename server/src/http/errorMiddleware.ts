@@ -1,4 +1,5 @@
 import type { ErrorRequestHandler } from 'express';
+import { getViolatedForeignKey } from '../db/constraintErrors.ts';
 import { isTransientDatabaseError } from '../db/transientErrors.ts';
 import {
   ConflictError,
@@ -55,6 +56,16 @@ function buildErrorResponse(error: unknown): {
       body: {
         code: 'malformed_request',
         message: 'Request URL or body cannot be decoded',
+      },
+    };
+  }
+  if (getViolatedForeignKey(error)) {
+    return {
+      status: 404,
+      body: {
+        code: 'not_found',
+        message:
+          'A resource that the request refers to was deleted during the request',
       },
     };
   }

@@ -121,6 +121,23 @@ describe('a deleted account', () => {
 });
 
 describe('account deletion', () => {
+  it('gives 404 to a simultaneous post by the same user', async () => {
+    const resident = await createResident(environment);
+
+    const [response] = await sendDuringTransaction(
+      environment,
+      transaction =>
+        transaction.delete(users).where(eq(users.id, resident.userId)),
+      () => [
+        resident.apiClient
+          .post('/posts')
+          .send({ text: '안녕하세요', imageIds: [] }),
+      ],
+    );
+
+    expect(response.status).toBe(404);
+  });
+
   it('gives 401 to a simultaneous request of the same user', async () => {
     const user = await createUser(environment);
 

@@ -55,6 +55,36 @@ describe('sign-up', () => {
   });
 });
 
+describe('a retried request for a verification code', () => {
+  const requestWithFixedKey = email =>
+    requestVerificationMail(environment, email, 'signUp').set(
+      'Idempotency-Key',
+      'retried-mail-request',
+    );
+
+  it('sends no second mail', async () => {
+    const email = generateEmail();
+    await getSuccessBody(requestWithFixedKey(email));
+
+    await getSuccessBody(requestWithFixedKey(email));
+
+    expect(
+      environment.mailer.messages.filter(({ to }) => to === email),
+    ).toHaveLength(1);
+  });
+
+  it('sends the mail if the first delivery failed', async () => {
+    const email = generateEmail();
+    environment.mailer.isFailing = true;
+    await requestWithFixedKey(email);
+    environment.mailer.isFailing = false;
+
+    await getSuccessBody(requestWithFixedKey(email));
+
+    expect(environment.mailer.getVerificationCode(email)).toHaveLength(6);
+  });
+});
+
 describe('a verification code', () => {
   it.each([
     [599, 200],

@@ -22,6 +22,7 @@ import {
   useLocale,
   useToast,
   useWriteAction,
+  type IdempotencyHeader,
 } from '../../hooks';
 import { startSession } from '../../store/startSession';
 import { useAppDispatch } from '../../store/storeHooks';
@@ -59,17 +60,20 @@ export function EmailVerification({
     },
   });
 
-  async function requestCode() {
+  async function requestCode(idempotencyHeader: IdempotencyHeader) {
     await requestVerificationCode({
+      ...idempotencyHeader,
       verificationRequest: { email: form.getValues('email'), purpose, locale },
     }).unwrap();
     form.setValue('verificationCode', '');
     setIsCodeRequested(true);
   }
 
-  const requestAction = useFormSubmit(form, requestCode);
-  const resendAction = useWriteAction(async () => {
-    await requestCode();
+  const requestAction = useFormSubmit(form, (_values, idempotencyHeader) =>
+    requestCode(idempotencyHeader),
+  );
+  const resendAction = useWriteAction(async (_input, idempotencyHeader) => {
+    await requestCode(idempotencyHeader);
     showSuccess(t('auth.codeResent'));
   });
   const submitAction = useFormSubmit(form, async values =>

@@ -50,9 +50,15 @@ export function registerAuthRoutes(api: Api): void {
     path: '/auth/verification-codes',
     authorize: allowAnonymous,
     security: [],
+    headers: idempotencyHeadersSchema,
     body: verificationRequestSchema,
-    handle: (dependencies, caller, { body }) =>
-      sendVerificationMail(dependencies, caller, body),
+    handle: (dependencies, caller, { body, headers }) =>
+      sendVerificationMail(
+        dependencies,
+        caller,
+        body,
+        headers['idempotency-key'],
+      ),
   });
 
   registerRoute(api, {

@@ -16,6 +16,8 @@ export const verificationCodes = pgTable(
     codeHash: text().notNull(),
     attemptCount: integer().notNull(),
     consumed: boolean().notNull(),
+    /** Null after a failed delivery, so that a retry sends a new code. */
+    idempotencyKey: text(),
     expiresAt: defineTimestampColumn().notNull(),
   },
   table => [primaryKey({ columns: [table.email, table.purpose] })],

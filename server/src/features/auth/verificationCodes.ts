@@ -53,10 +53,12 @@ function hashVerificationCode(
   ]);
 }
 
+/** Returns undefined if the current code was issued for the same idempotencyKey. */
 async function issueVerificationCode(
   { db, config, clock }: ServiceDependencies,
   target: VerificationTarget,
-) {
+  idempotencyKey: string,
+): Promise<string | undefined> {
   const verificationCode = formatSixDigitCode(randomInt(1_000_000));
   const row = {
     email: target.email,
@@ -68,16 +70,18 @@ async function issueVerificationCode(
     ),
     attemptCount: 0,
     consumed: false,
+    idempotencyKey,
     expiresAt: addDuration(clock.now(), { minutes: codeLifetimeMinutes }),
   };
-  await db
+  const { rowCount } = await db
     .insert(verificationCodes)
     .values(row)
     .onConflictDoUpdate({
       target: [verificationCodes.email, verificationCodes.purpose],
       set: row,
+      setWhere: sql`${verificationCodes.idempotencyKey} is distinct from ${idempotencyKey}`,
     });
-  return verificationCode;
+  return rowCount === 0 ? undefined : verificationCode;
 }
 
 /** Sends a mail in every case, so that only the owner of the address learns whether it has an account. */
@@ -85,12 +89,20 @@ export async function sendVerificationMail(
   dependencies: ServiceDependencies,
   { ipAddress }: AnonymousCaller,
   request: VerificationRequest,
+  idempotencyKey: string,
 ): Promise<void> {
   const { db, rateLimiter, mailer, logger } = dependencies;
   await rateLimiter.consumeAttempt(mailsPerEmail, request.email);
   await rateLimiter.consumeAttempt(authRequestsPerIp, ipAddress);
 
-  const verificationCode = await issueVerificationCode(dependencies, request);
+  const verificationCode = await issueVerificationCode(
+    dependencies,
+    request,
+    idempotencyKey,
+  );
+  if (!verificationCode) {
+    return;
+  }
   const hasAccount =
     (await db.$count(users, eq(users.authSubject, request.email))) > 0;
   const isEligible = request.purpose === 'signUp' ? !hasAccount : hasAccount;
@@ -102,6 +114,10 @@ export async function sendVerificationMail(
     );
   } catch (error) {
     logger.error({ err: error }, 'SMTP delivery failed');
+    await db
+      .update(verificationCodes)
+      .set({ idempotencyKey: null })
+      .where(hasTarget(request));
     throw new UnavailableError(
       'mail_unavailable',
       'The SMTP server did not accept the message',

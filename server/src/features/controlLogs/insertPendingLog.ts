@@ -1,7 +1,6 @@
 import { sql } from 'drizzle-orm';
-import pg from 'pg';
+import { getViolatedForeignKey } from '../../db/constraintErrors.ts';
 import { definePreparedQuery, type QueryExecutor } from '../../db/database.ts';
-import { unwrapQueryError } from '../../logger.ts';
 import { OccupancyTerminatedError } from '../households/households.ts';
 import { controlLogs, type ControlLogRow } from './tables.ts';
 
@@ -37,11 +36,7 @@ export async function insertPendingLog(
     const { rowCount } = await preparePendingInsert(executor).execute(row);
     return rowCount === 0 ? 'duplicate' : 'inserted';
   } catch (error) {
-    const cause = unwrapQueryError(error);
-    if (
-      cause instanceof pg.DatabaseError &&
-      cause.constraint === 'control_logs_occupancy_fk'
-    ) {
+    if (getViolatedForeignKey(error) === 'control_logs_occupancy_fk') {
       throw new OccupancyTerminatedError(row.householdId);
     }
     throw error;

@@ -47,6 +47,13 @@ export async function terminateOccupancy(
     await endMembership(dependencies, transaction, membership);
   }
   await deleteHouseholdReservations(transaction, scope, now);
+  // DELETE locks rows in no defined order, which could deadlock with the scheduler's id order.
+  await transaction
+    .select({ id: automations.id })
+    .from(automations)
+    .where(eq(automations.householdId, householdId))
+    .orderBy(automations.id)
+    .for('update');
   // Automation runs, visitor images and read marks are deleted by cascade.
   for (const table of [
     automations,
