@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { DeviceCommandResponse } from '../../src/features/devices/schemas.ts';
+import type { DatabaseProxy } from '../support/DatabaseProxy.ts';
 import { sendCommand } from '../support/deviceRequests.ts';
 import type { FactoryContext, TestResident } from '../support/factories.ts';
 import { waitUntil } from '../support/waitUntil.ts';
@@ -8,6 +9,7 @@ import { selectCommandKeys } from './recoverySteps.ts';
 
 const clientCount = 8;
 const requestIntervalMs = 20;
+const minResponseCount = 30;
 
 type AttemptStatus = number | 'networkError';
 
@@ -33,14 +35,15 @@ export class CommandLoad {
   }
 
   /** Counts only the responses that arrive after this call. */
-  waitForResponses(expectedStatus: number, responseCount = 20): Promise<void> {
+  waitForResponses(expectedStatus: number): Promise<void> {
     const startIndex = this.statuses.length;
     return waitUntil(
-      `${responseCount} responses have status ${expectedStatus}`,
+      `${minResponseCount} responses have status ${expectedStatus}`,
       () =>
         this.statuses
           .slice(startIndex)
-          .filter(status => status === expectedStatus).length >= responseCount,
+          .filter(status => status === expectedStatus).length >=
+        minResponseCount,
     );
   }
 
@@ -76,6 +79,19 @@ export async function startCommandLoad(
   load.start();
   await load.waitForResponses(200);
   return load;
+}
+
+/** Cuts the server's connections until the load receives 503, and resolves when it receives 200 again. */
+export async function injectOutage(
+  proxy: DatabaseProxy,
+  load: CommandLoad,
+  runDuringOutage?: () => Promise<void>,
+): Promise<void> {
+  proxy.startOutage();
+  await load.waitForResponses(503);
+  await runDuringOutage?.();
+  proxy.endOutage();
+  await load.waitForResponses(200);
 }
 
 /** Returns the keys of the acknowledged commands that have no control log row with the result "ok". */

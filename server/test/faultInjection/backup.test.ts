@@ -2,12 +2,13 @@ import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { sql } from 'drizzle-orm';
-import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { getSuccessBody } from '../support/apiClient.ts';
+import { createPost, uploadImage } from '../support/communityFactories.ts';
 import { sendCommand } from '../support/deviceRequests.ts';
 import { createResident } from '../support/factories.ts';
 import { countRunsByStatus, waitForFinalRuns } from '../support/runProgress.ts';
+import { reportVisitorImage } from '../support/serviceRequests.ts';
 import { startAutomationBurst, switchServer } from './recoverySteps.ts';
 import { useInjectedFault } from './useProcessEnvironment.ts';
 
@@ -15,26 +16,9 @@ const runProgram = promisify(execFile);
 
 async function createResidentWithContent(environment) {
   const resident = await createResident(environment);
-  const imageBytes = await sharp({
-    create: { width: 64, height: 48, channels: 3, background: 'teal' },
-  })
-    .jpeg()
-    .toBuffer();
-  const image = await getSuccessBody(
-    resident.apiClient
-      .post('/post-images')
-      .attach('file', imageBytes, 'photo.jpg'),
-  );
-  await getSuccessBody(
-    resident.apiClient
-      .post('/posts')
-      .send({ text: '안녕하세요', imageIds: [image.id] }),
-  );
-  await resident.gateway.sendReport(resident.household, {
-    type: 'visitor',
-    location: 'lobby',
-    imageBase64: imageBytes.toString('base64'),
-  });
+  const image = await uploadImage(resident);
+  await createPost(resident, { imageIds: [image.id] });
+  await reportVisitorImage(resident);
   await getSuccessBody(sendCommand(resident, 'livingLight', { power: true }));
   return resident;
 }

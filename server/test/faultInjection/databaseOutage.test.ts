@@ -7,9 +7,14 @@ import {
 import { fetchDashboard } from '../support/deviceRequests.ts';
 import { createComplex, createResident } from '../support/factories.ts';
 import { countRunsByStatus, waitForFinalRuns } from '../support/runProgress.ts';
-import { findLostCommandKeys, startCommandLoad } from './CommandLoad.ts';
+import {
+  findLostCommandKeys,
+  injectOutage,
+  startCommandLoad,
+} from './CommandLoad.ts';
 import {
   startAutomationBurst,
+  terminateServerBackends,
   waitForGatewayCommands,
 } from './recoverySteps.ts';
 import { createSocket, deliverDeviceStates } from './socketSteps.ts';
@@ -27,10 +32,7 @@ describe('six database outages during commands and automation jobs', () => {
         delayMs: 30,
       });
       await waitForGatewayCommands(complex.gateway, 1);
-      proxy.startOutage();
-      await load.waitForResponses(503, 40);
-      proxy.endOutage();
-      await load.waitForResponses(200);
+      await injectOutage(proxy, load);
     }
     await load.stop();
   });
@@ -72,5 +74,31 @@ describe('six database outages during commands and automation jobs', () => {
     expect(await countRunsByStatus(environment, complex)).toEqual({
       completed: 1,
     });
+  });
+});
+
+describe('six terminations of every PostgreSQL backend during commands', () => {
+  let load;
+  const environment = useInjectedFault(async () => {
+    await environment.startServer();
+    load = await startCommandLoad(
+      environment,
+      await createResident(environment),
+    );
+    for (let outageIndex = 0; outageIndex < 6; outageIndex++) {
+      await terminateServerBackends(environment);
+      await load.waitForResponses(200);
+    }
+    await load.stop();
+  });
+
+  it('responds with no status other than 200 and 503', () => {
+    expect(
+      load.statuses.filter(status => ![200, 503].includes(status)),
+    ).toEqual([]);
+  });
+
+  it('keeps every acknowledged command', async () => {
+    expect(await findLostCommandKeys(environment, load)).toEqual([]);
   });
 });

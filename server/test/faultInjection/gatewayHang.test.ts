@@ -18,14 +18,18 @@ import { useProcessEnvironment } from './useProcessEnvironment.ts';
 
 const environment = useProcessEnvironment();
 
+async function startHangingBurst(runCount) {
+  const { gateway } = await startAutomationBurst(environment, runCount, {
+    failureMode: 'hang',
+  });
+  await waitForGatewayCommands(gateway, 20);
+}
+
 describe('a gateway that hangs with 1,000 runs due', () => {
   it("confirms another complex's command before the first run times out", async () => {
     await environment.startServer();
     const resident = await createResident(environment);
-    const hungComplex = await startAutomationBurst(environment, 1_000, {
-      failureMode: 'hang',
-    });
-    await waitForGatewayCommands(hungComplex.gateway, 20);
+    await startHangingBurst(1_000);
 
     const response = await sendCommand(resident, 'livingLight', {
       power: true,
@@ -43,10 +47,7 @@ describe('a gateway that hangs with 1,000 runs due', () => {
       otherComplex,
       10,
     );
-    const hungComplex = await startAutomationBurst(environment, 1_000, {
-      failureMode: 'hang',
-    });
-    await waitForGatewayCommands(hungComplex.gateway, 20);
+    await startHangingBurst(1_000);
 
     await scheduleAutomations(environment, batch);
     await waitForFinalRuns(environment, otherComplex, 10);

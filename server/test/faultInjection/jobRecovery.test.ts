@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { enqueueJob } from '../../src/jobs/enqueueJob.ts';
 import {
-  getCommandAddresses,
+  countRepeatedCommands,
   waitForFinalRuns,
 } from '../support/runProgress.ts';
 import {
@@ -27,8 +27,7 @@ describe('the job worker after a database outage', () => {
     proxy.endOutage();
     await waitForFinalRuns(environment, complex, 200);
 
-    const addresses = getCommandAddresses(complex);
-    expect(addresses).toEqual([...new Set(addresses)]);
+    expect(countRepeatedCommands(complex)).toBe(0);
   });
 });
 

@@ -16,8 +16,13 @@ import {
   type TestResident,
 } from '../support/factories.ts';
 import type { FakeGateway } from '../support/FakeGateway.ts';
-import type { ServerProcess } from '../support/ServerProcess.ts';
+import {
+  serverApplicationName,
+  type ServerProcess,
+} from '../support/ServerProcess.ts';
 import { waitUntil } from '../support/waitUntil.ts';
+
+const isServerBackend = sql`datname = current_database() and application_name = ${serverApplicationName}`;
 
 /** Returns the resident with an API client for `server`. */
 export function switchServer(
@@ -68,15 +73,22 @@ export async function killDuringCommand(
   });
 }
 
+/** Ends each server connection with the error that a PostgreSQL shutdown sends. */
+export async function terminateServerBackends({
+  db,
+}: FactoryContext): Promise<void> {
+  await db.execute(
+    sql`select pg_terminate_backend(pid) from pg_stat_activity where ${isServerBackend}`,
+  );
+}
+
 /** Moves command and heartbeat times past their timeouts, instead of waiting for them. */
 export async function simulateDowntime({ db }: FactoryContext): Promise<void> {
   // PostgreSQL still executes the statements that it received before a connection closed.
-  await waitUntil('the server has no PostgreSQL backend', async () => {
-    const { rows } = await db.execute(sql`
-      select from pg_stat_activity
-      where datname = current_database() and backend_type = 'client backend'`);
-    return rows.length <= db.$client.totalCount;
-  });
+  await waitUntil(
+    'the server has no PostgreSQL backend',
+    async () => (await db.$count(sql`pg_stat_activity`, isServerBackend)) === 0,
+  );
   const downtime = sql`interval '1 minute'`;
   await db
     .update(controlLogs)

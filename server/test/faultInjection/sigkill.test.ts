@@ -4,8 +4,9 @@ import { controlLogs } from '../../src/features/controlLogs/tables.ts';
 import { sendCommand } from '../support/deviceRequests.ts';
 import { createResident } from '../support/factories.ts';
 import {
+  countDuplicates,
+  countRepeatedCommands,
   countRunsByStatus,
-  getCommandAddresses,
   waitForFinalRuns,
 } from '../support/runProgress.ts';
 import { waitUntil } from '../support/waitUntil.ts';
@@ -57,6 +58,13 @@ describe('SIGKILL during commands', () => {
       .map(({ commandId }) => rows.find(row => row.id === commandId)?.result);
     expect(new Set(results)).toEqual(new Set(['ok', 'timeout']));
   });
+
+  it('sends no command twice', () => {
+    const commandIds = gateway
+      .getRequests('device-command')
+      .map(({ commandId }) => commandId);
+    expect(countDuplicates(commandIds)).toBe(0);
+  });
 });
 
 describe('a retry after SIGKILL', () => {
@@ -107,7 +115,6 @@ describe('SIGKILL during a burst of 300 automations', () => {
   });
 
   it('sends no action twice', () => {
-    const addresses = getCommandAddresses(complex);
-    expect(addresses).toEqual([...new Set(addresses)]);
+    expect(countRepeatedCommands(complex)).toBe(0);
   });
 });

@@ -8,6 +8,9 @@ const entryPointPath = fileURLToPath(
 );
 const processTimeoutMs = 60_000;
 
+/** Identifies the connections of server processes in pg_stat_activity. */
+export const serverApplicationName = 'maru-server';
+
 interface ServerProcessOptions {
   databaseUrl: string;
   serverSecret: string;
@@ -40,6 +43,7 @@ export class ServerProcess {
         ...process.env,
         NODE_ENV: 'production',
         DATABASE_URL: databaseUrl,
+        PGAPPNAME: serverApplicationName,
         SERVER_SECRET: serverSecret,
         HOST: '127.0.0.1',
         PORT: '0',

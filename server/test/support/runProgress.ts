@@ -36,9 +36,14 @@ export function waitForFinalRuns(
   );
 }
 
-/** Returns `building/unit` for each device command that the complex's gateway has received. */
-export function getCommandAddresses({ gateway }: TestComplex): string[] {
-  return gateway
+export function countDuplicates(values: unknown[]): number {
+  return values.length - new Set(values).size;
+}
+
+/** Counts the device commands that the gateway received after the first one for the same household. */
+export function countRepeatedCommands({ gateway }: TestComplex): number {
+  const addresses = gateway
     .getRequests('device-command')
     .map(({ building, unit }) => `${building}/${unit}`);
+  return countDuplicates(addresses);
 }
