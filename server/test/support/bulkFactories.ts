@@ -10,12 +10,12 @@ import { enqueueJob } from '../../src/jobs/enqueueJob.ts';
 import type { FactoryContext, TestComplex } from './factories.ts';
 
 const unitsPerFloor = 4;
-const unitsPerBuilding = 60;
+export const unitsPerBuilding = 60;
 
 /** A statement accepts at most 65,535 parameters. */
 const insertBatchSize = 1_000;
 
-export interface AutomationBatch {
+interface AutomationBatch {
   automationIds: string[];
   dueAt: Date;
 }
