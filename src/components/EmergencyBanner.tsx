@@ -10,7 +10,8 @@ import {
 import { createThemedStyles, spacing } from '../theme';
 import { joinDetails } from '../utils/text';
 import { Icon } from './Icon';
-import { Column, Row } from './Layout';
+import { Column } from './Layout';
+import { TextRow } from './TextRow';
 import { Typography } from './Typography';
 import { WriteButton } from './WriteButton';
 
@@ -36,9 +37,19 @@ export function EmergencyBanner() {
   }
   const otherCount = otherEmergencies.length;
   return (
-    <Row gap={10} style={styles.banner}>
-      <Icon name="alarm-light" size={26} color="textOnBrand" />
-      <Column accessible role="alert" fill>
+    <TextRow
+      style={styles.banner}
+      leading={<Icon name="alarm-light" size={26} color="textOnBrand" />}
+      trailing={
+        <WriteButton
+          action={acknowledgeAction}
+          variant="tinted"
+          isCompact
+          label={t('events.acknowledge')}
+        />
+      }
+    >
+      <Column accessible role="alert">
         <Typography variant="section" color="textOnBrand">
           {title}
         </Typography>
@@ -50,13 +61,7 @@ export function EmergencyBanner() {
           ])}
         </Typography>
       </Column>
-      <WriteButton
-        variant="tinted"
-        isCompact
-        label={t('events.acknowledge')}
-        action={acknowledgeAction}
-      />
-    </Row>
+    </TextRow>
   );
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createThemedStyles, radii, spacing, type ColorName } from '../theme';
 import { Icon } from './Icon';
-import { Column } from './Layout';
+import { TextRow } from './TextRow';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -38,8 +38,19 @@ export function ListRow({
   const style = [styles.row, isUnread && styles.unreadRow];
   const content = (
     <>
-      {leading}
-      <Column fill>
+      <TextRow
+        leading={leading}
+        trailing={
+          value ? (
+            <Typography variant="detail" numberOfLines={1}>
+              {value}
+            </Typography>
+          ) : (
+            trailing
+          )
+        }
+        style={styles.content}
+      >
         <Typography
           variant="rowTitle"
           color={disabled ? 'textSecondary' : titleColor}
@@ -47,17 +58,8 @@ export function ListRow({
           {title}
         </Typography>
         {subtitle ? <Typography variant="detail">{subtitle}</Typography> : null}
-      </Column>
-      {value ? (
-        <Typography variant="detail" align="right" style={styles.value}>
-          {value}
-        </Typography>
-      ) : null}
-      {trailing === undefined && onPress ? (
-        <Icon name="chevron-right" />
-      ) : (
-        trailing
-      )}
+      </TextRow>
+      {trailing === undefined && onPress && <Icon name="chevron-right" />}
       {isUnread && (
         <View
           accessible
@@ -87,7 +89,7 @@ const useStyles = createThemedStyles(colors =>
     row: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: spacing.card,
+      gap: 6,
       minHeight: 56,
       paddingVertical: 12,
       paddingHorizontal: spacing.cardPadding,
@@ -101,6 +103,6 @@ const useStyles = createThemedStyles(colors =>
       borderRadius: radii.round,
       backgroundColor: colors.info,
     },
-    value: { maxWidth: '45%' },
+    content: { flex: 1 },
   }),
 );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Column, Row } from './Layout';
+import { Column } from './Layout';
+import { TextRow } from './TextRow';
 import { Typography } from './Typography';
 
 interface SectionProps {
@@ -11,14 +12,15 @@ interface SectionProps {
 export function Section({ title, detail, children }: SectionProps) {
   return (
     <Column gap={10}>
-      <Row>
-        <Column fill>
-          <Typography role="heading" variant="section">
-            {title}
-          </Typography>
-        </Column>
-        {detail ? <Typography variant="detail">{detail}</Typography> : null}
-      </Row>
+      <TextRow
+        trailing={
+          detail ? <Typography variant="detail">{detail}</Typography> : null
+        }
+      >
+        <Typography role="heading" variant="section">
+          {title}
+        </Typography>
+      </TextRow>
       {children}
     </Column>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { TextVariant } from '../theme';
-import { Column, Row } from './Layout';
+import { TextRow } from './TextRow';
 import { Typography } from './Typography';
 
 interface TitleRowProps {
@@ -20,13 +20,9 @@ export function TitleRow({
   trailing,
 }: TitleRowProps) {
   return (
-    <Row>
-      {leading}
-      <Column fill>
-        <Typography variant={titleVariant}>{title}</Typography>
-        {subtitle ? <Typography variant="detail">{subtitle}</Typography> : null}
-      </Column>
-      {trailing}
-    </Row>
+    <TextRow leading={leading} trailing={trailing}>
+      <Typography variant={titleVariant}>{title}</Typography>
+      {subtitle ? <Typography variant="detail">{subtitle}</Typography> : null}
+    </TextRow>
   );
 }

@@ -9,10 +9,10 @@ import {
 } from '../../api';
 import {
   Button,
+  ButtonRow,
   Card,
   CodeField,
   PasswordField,
-  Row,
   ScrollScreen,
   SubmitButton,
   WriteButton,
@@ -133,22 +133,20 @@ export function EmailVerification({
           isNewPassword
         />
       </Card>
-      <Row>
+      <ButtonRow>
         <WriteButton
           variant="text"
           isCompact
-          fill
           label={t('auth.resendCode')}
           action={resendAction}
         />
         <Button
           variant="text"
           isCompact
-          fill
           label={t('auth.changeEmail')}
           onPress={() => setIsCodeRequested(false)}
         />
-      </Row>
+      </ButtonRow>
     </ScrollScreen>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { api, type ReportedContent, type ReviewInput } from '../../../api';
 import {
   Avatar,
+  ButtonRow,
   Card,
   Row,
   StatusBadge,
@@ -66,11 +67,10 @@ export function ReportedContentCard({
           />
         ))}
       </Row>
-      <Row gap={8}>
+      <ButtonRow>
         <WriteButton
           variant="tinted"
           isCompact
-          fill
           label={t(hidden ? 'moderation.restore' : 'moderation.keepVisible')}
           disabled={isLoading}
           action={restoreAction}
@@ -79,13 +79,12 @@ export function ReportedContentCard({
           <WriteButton
             variant="danger"
             isCompact
-            fill
             label={t(hidden ? 'moderation.keepHidden' : 'moderation.hide')}
             disabled={isLoading}
             action={hideAction}
           />
         )}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

@@ -1,10 +1,9 @@
 import type { AutomationRun } from '../../../api';
 import {
   Card,
-  Column,
   InlineMessage,
   ResultBadge,
-  Row,
+  TextRow,
   TitleRow,
   Typography,
   type DisplayedResult,
@@ -76,14 +75,16 @@ export function RunCard({
       {explanation !== undefined && <InlineMessage title={explanation} />}
       {hasStarted &&
         run.actions.map((action, actionIndex) => (
-          <Row key={actionIndex}>
-            <Column fill>
-              <Typography variant="detail" color="textPrimary">
-                {capitalizeText(describeAction(textContext, action))}
-              </Typography>
-            </Column>
-            <ResultBadge result={getActionResult(run, actionIndex)} />
-          </Row>
+          <TextRow
+            key={actionIndex}
+            trailing={
+              <ResultBadge result={getActionResult(run, actionIndex)} />
+            }
+          >
+            <Typography variant="detail" color="textPrimary">
+              {capitalizeText(describeAction(textContext, action))}
+            </Typography>
+          </TextRow>
         ))}
     </Card>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Dashboard } from '../../../api';
-import { InlineMessage } from '../../../components';
+import { GatewayOfflineMessage, InlineMessage } from '../../../components';
 import { describeHouseholdStatus } from './describeHouseholdStatus';
 import { EventCards } from './EventCards';
 import { QuickActions } from './QuickActions';
@@ -12,14 +12,7 @@ export function DashboardSummary({ dashboard }: { dashboard: Dashboard }) {
   const navigation = useNavigation();
   return (
     <>
-      {!dashboard.gatewayOnline && (
-        <InlineMessage
-          tone="warning"
-          icon="lan-disconnect"
-          title={t('dashboard.gatewayOfflineTitle')}
-          message={t('dashboard.gatewayOfflineMessage')}
-        />
-      )}
+      <GatewayOfflineMessage />
       {dashboard.pendingMemberCount > 0 && (
         <InlineMessage
           tone="info"

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { ElevatorCall, ElevatorState } from '../../../api';
 import {
   EmptyState,
+  GatewayOfflineMessage,
   NotFoundState,
   QueryContent,
   ScrollScreen,
@@ -33,6 +34,7 @@ function ElevatorPanel({ elevator }: { elevator: ElevatorState }) {
         />
       }
     >
+      <GatewayOfflineMessage />
       <EmptyState
         icon={getCallIcon(call)}
         title={statusText ?? t('elevator.idle')}

@@ -4,6 +4,7 @@ import {
   ChoiceCard,
   Column,
   ErrorText,
+  GatewayOfflineMessage,
   IconDisc,
   InlineMessage,
   NotFoundState,
@@ -48,6 +49,7 @@ export function SecurityModeScreen() {
 
   return (
     <ScrollScreen onRefresh={query.refetch}>
+      <GatewayOfflineMessage />
       <QueryContent query={query}>
         {({ security }) =>
           security ? (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { api, type HouseholdMember } from '../../../../api';
-import { Row, WriteButton } from '../../../../components';
+import { ButtonRow, WriteButton } from '../../../../components';
 import { useConfirmedAction } from '../../../../hooks';
 
 /** The head's controls for another member. */
@@ -29,21 +29,19 @@ export function MemberActions({ member }: { member: HouseholdMember }) {
   );
 
   return (
-    <Row gap={8}>
+    <ButtonRow>
       <WriteButton
         variant="danger"
         isCompact
-        fill
         label={t(`members.${removalKey}.label`)}
         action={removalAction}
       />
       <WriteButton
         variant={isPending ? 'filled' : 'tinted'}
         isCompact
-        fill
         label={t(`members.${promotionKey}.label`)}
         action={promotionAction}
       />
-    </Row>
+    </ButtonRow>
   );
 }
