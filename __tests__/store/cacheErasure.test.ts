@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import testAccounts from '../../dev/testAccounts.json';
 import {
+  buildComplex,
   buildErrorBody,
   buildMembership,
   changeAppState,
@@ -118,6 +119,21 @@ describe('removal from the household', () => {
     await fakes.socketServer.emitEvent('members:changed', {});
 
     expect(await screen.findByText('Find your complex')).toBeVisible();
+  });
+
+  it('still applies a later account change', async () => {
+    const { apiServer, socketServer } = fakes;
+    removeMembership();
+    await socketServer.emitEvent('members:changed', {});
+    await screen.findByText('Find your complex');
+    apiServer.accountService.updateAccount('head', {
+      complex: buildComplex(),
+      isManager: true,
+    });
+
+    await socketServer.emitEvent('members:changed', {});
+
+    expect(await screen.findByText('No posts yet')).toBeVisible();
   });
 });
 
