@@ -18,6 +18,7 @@ import { pagedApi } from './pagedApi';
 
 export type * from './generatedApi';
 export { inputLimits } from './inputLimits';
+export { pagedQueryOptions } from './pagedApi';
 
 /** Endpoint options that write a successful response to the cache. The caller handles a failure. */
 function updateCacheOnSuccess<Result, Argument>(

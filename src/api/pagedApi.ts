@@ -19,6 +19,9 @@ import {
   type VotePage,
 } from './generatedApi';
 
+/** Opening a list or pulling to refresh requests only its first page. An invalidation requests every loaded page. */
+export const pagedQueryOptions = { refetchCachedPages: false };
+
 /** The code generator has no infinite queries, so each cursor-paginated list is declared here with its generated types. */
 export const pagedApi = generatedApi.injectEndpoints({
   endpoints: build => {

@@ -9,7 +9,6 @@ export interface PagedQuery<Item> extends QueryState<{
 }> {
   hasNextPage: boolean;
   fetchNextPage: () => unknown;
-  refetch: (options?: { refetchCachedPages: boolean }) => PromiseLike<unknown>;
 }
 
 export interface PagedListProps<Item> extends Omit<
@@ -36,11 +35,7 @@ export function PagedList<Item extends { id: string }>({
     <QueryList
       {...listProps}
       items={items}
-      // The user pulls at the top of the list, so the later pages need no request.
-      query={{
-        ...query,
-        refetch: () => query.refetch({ refetchCachedPages: false }),
-      }}
+      query={query}
       onEndReached={
         canLoadMore && !query.isFetching && !query.error
           ? () => query.fetchNextPage()

@@ -44,6 +44,7 @@ export function NativeBarChart({
           endSpacing={0}
           barBorderTopLeftRadius={4}
           barBorderTopRightRadius={4}
+          allowFontScaling={false}
           disableScroll
           hideRules
           hideYAxisText

@@ -74,6 +74,7 @@ export function TabNavigator() {
       screenOptions={({ route }) => ({
         title: t(`titles.${route.name}`),
         headerTitleAlign: 'left',
+        headerTitleAllowFontScaling: false,
         headerTitleStyle: textStyles.tabTitle,
         headerTitleContainerStyle: styles.headerTitle,
         headerRightContainerStyle: styles.headerRight,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../../api';
+import { api, pagedQueryOptions } from '../../../api';
 import {
   Card,
   FilterChips,
@@ -19,7 +19,10 @@ export function HouseholdListScreen({ navigation }: ScreenProps<'Households'>) {
   const { t } = useTranslation();
   const { searchText, setSearchText, search } = useSearchText();
   const [filter, setFilter] = useState<(typeof filters)[number]>('all');
-  const query = api.useHouseholdPagesInfiniteQuery({ search, filter });
+  const query = api.useHouseholdPagesInfiniteQuery(
+    { search, filter },
+    pagedQueryOptions,
+  );
   return (
     <PagedList
       query={query}

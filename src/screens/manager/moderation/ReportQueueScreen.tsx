@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../../api';
+import { api, pagedQueryOptions } from '../../../api';
 import { EmptyState, PagedList, SubTabs } from '../../../components';
 import { ReportedContentCard } from './ReportedContentCard';
 
@@ -9,7 +9,10 @@ const statuses = ['unreviewed', 'keptHidden'] as const;
 export function ReportQueueScreen() {
   const { t } = useTranslation();
   const [status, setStatus] = useState<(typeof statuses)[number]>('unreviewed');
-  const query = api.useReportedContentPagesInfiniteQuery({ status });
+  const query = api.useReportedContentPagesInfiniteQuery(
+    { status },
+    pagedQueryOptions,
+  );
   return (
     <>
       <SubTabs

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { api } from '../../../api';
+import { api, pagedQueryOptions } from '../../../api';
 import { EmptyState, PagedList } from '../../../components';
 import { useLocale } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/routeParams';
@@ -10,6 +10,7 @@ export function AutomationRunsScreen({ route }: ScreenProps<'AutomationRuns'>) {
   const locale = useLocale();
   const query = api.useAutomationRunPagesInfiniteQuery(
     route.params.automationId,
+    pagedQueryOptions,
   );
   // Unlike the dashboard, these include removed devices.
   const devices = query.currentData?.pages.flatMap(page => page.devices) ?? [];

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { api } from '../../../api';
+import { api, pagedQueryOptions } from '../../../api';
 import { ControlLogRow, EmptyState, GroupedList } from '../../../components';
 import { useFormatters } from '../../../hooks';
 
 export function ControlHistoryScreen() {
   const { t } = useTranslation();
   const { formatDay, formatTime } = useFormatters();
-  const query = api.useControlLogPagesInfiniteQuery();
+  const query = api.useControlLogPagesInfiniteQuery(
+    undefined,
+    pagedQueryOptions,
+  );
   const devices = query.currentData?.pages.flatMap(page => page.devices) ?? [];
   return (
     <GroupedList

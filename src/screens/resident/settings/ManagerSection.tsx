@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../../api';
+import { api, pagedQueryOptions } from '../../../api';
 import { getPagedItems, RowGroup, Section } from '../../../components';
 import { SettingsRow } from './SettingsRow';
 
 export function ManagerSection() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const reportsQuery = api.useReportedContentPagesInfiniteQuery({
-    status: 'unreviewed',
-  });
+  const reportsQuery = api.useReportedContentPagesInfiniteQuery(
+    {
+      status: 'unreviewed',
+    },
+    pagedQueryOptions,
+  );
   const reportCount = getPagedItems(reportsQuery).length;
   return (
     <Section title={t('settings.managerSection')}>

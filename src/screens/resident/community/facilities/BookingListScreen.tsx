@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../../../api';
+import { api, pagedQueryOptions } from '../../../../api';
 import { EmptyState, PagedList, SubTabs } from '../../../../components';
 import { BookingCard } from './BookingCard';
 
@@ -9,7 +9,7 @@ const periods = ['upcoming', 'past'] as const;
 export function BookingListScreen() {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<(typeof periods)[number]>('upcoming');
-  const query = api.useBookingPagesInfiniteQuery({ period });
+  const query = api.useBookingPagesInfiniteQuery({ period }, pagedQueryOptions);
   return (
     <>
       <SubTabs

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type FlatList } from 'react-native';
-import { api, type Post } from '../../../../api';
+import { api, pagedQueryOptions, type Post } from '../../../../api';
 import {
   AccessMessage,
   Button,
@@ -31,7 +31,7 @@ export function FeedSection() {
   const navigation = useNavigation();
   const account = useAccount();
   const listRef = useRef<FlatList<Post>>(null);
-  const query = api.usePostPagesInfiniteQuery();
+  const query = api.usePostPagesInfiniteQuery(undefined, pagedQueryOptions);
   const posts = getPagedItems(query);
   // Set while the user reads below the top. Newer posts then wait behind a button and do not move the list.
   const [cutoffTime, setCutoffTime] = useState<string>();

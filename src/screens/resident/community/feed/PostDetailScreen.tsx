@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { api } from '../../../../api';
+import { api, pagedQueryOptions } from '../../../../api';
 import {
   PagedList,
   QueryContent,
@@ -22,7 +22,10 @@ export function PostDetailScreen({
   const canWrite = canWriteToFeed(useAccount());
   const postQuery = api.useGetPostQuery({ postId });
 
-  const commentsQuery = api.useCommentPagesInfiniteQuery(postId);
+  const commentsQuery = api.useCommentPagesInfiniteQuery(
+    postId,
+    pagedQueryOptions,
+  );
 
   return (
     <QueryContent query={postQuery} cachedData={cachedPost}>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api, type Vote } from '../../../../api';
+import { api, pagedQueryOptions, type Vote } from '../../../../api';
 import {
   Card,
   EmptyState,
@@ -20,7 +20,7 @@ export function VoteSection() {
   const navigation = useNavigation();
   const { isManager } = useAccount();
   const [status, setStatus] = useState<Vote['status']>('open');
-  const query = api.useVotePagesInfiniteQuery({ status });
+  const query = api.useVotePagesInfiniteQuery({ status }, pagedQueryOptions);
   return (
     <>
       <PagedList

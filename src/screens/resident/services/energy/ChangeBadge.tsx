@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StatusBadge } from '../../../../components';
 
-export function ChangeBadge({ changePercent }: { changePercent: number }) {
+interface ChangeBadgeProps {
+  changePercent: number;
+  /** A lower reading for an unfinished month is not yet a saving. */
+  isPartial: boolean;
+}
+
+export function ChangeBadge({ changePercent, isPartial }: ChangeBadgeProps) {
   const { t } = useTranslation();
   if (changePercent === 0) {
     return <StatusBadge label={t('energy.unchanged')} />;
@@ -13,7 +19,7 @@ export function ChangeBadge({ changePercent }: { changePercent: number }) {
     />
   ) : (
     <StatusBadge
-      tone="success"
+      tone={isPartial ? 'brand' : 'success'}
       label={t('energy.decrease', { percent: -changePercent })}
     />
   );

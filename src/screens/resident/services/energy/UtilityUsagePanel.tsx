@@ -102,7 +102,10 @@ export function UtilityUsagePanel({ months }: { months: EnergyMonth[] }) {
               subtitle={formatReading(reading)}
               trailing={
                 changePercent !== null && (
-                  <ChangeBadge changePercent={changePercent} />
+                  <ChangeBadge
+                    changePercent={changePercent}
+                    isPartial={selectedMonth.isPartial}
+                  />
                 )
               }
             />

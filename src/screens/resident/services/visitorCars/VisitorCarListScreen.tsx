@@ -1,6 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api, inputLimits, type VisitorCarReservation } from '../../../../api';
+import {
+  api,
+  pagedQueryOptions,
+  inputLimits,
+  type VisitorCarReservation,
+} from '../../../../api';
 import {
   EmptyState,
   FloatingButton,
@@ -52,7 +57,10 @@ function PastReservationList() {
   const { t } = useTranslation();
   return (
     <PagedList
-      query={api.usePastReservationPagesInfiniteQuery()}
+      query={api.usePastReservationPagesInfiniteQuery(
+        undefined,
+        pagedQueryOptions,
+      )}
       emptyState={
         <EmptyState
           icon="history"

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { api } from '../../../../api';
+import { api, pagedQueryOptions } from '../../../../api';
 import {
   EmptyState,
   FloatingButton,
@@ -16,7 +16,7 @@ export function NoticeListScreen({ navigation }: ScreenProps<'Notices'>) {
   const locale = useLocale();
   const { isManager } = useAccount();
   const { formatDay, formatTime, formatDateTime } = useFormatters();
-  const query = api.useNoticePagesInfiniteQuery();
+  const query = api.useNoticePagesInfiniteQuery(undefined, pagedQueryOptions);
   return (
     <>
       <GroupedList
