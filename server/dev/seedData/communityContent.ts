@@ -19,7 +19,39 @@ export const seedNotices = [
   },
 ];
 
-export const seedPosts = [
+export interface SeedPost {
+  text: string;
+  imageCount: number;
+  likeCount: number;
+  reportCount: number;
+  commentTexts: string[];
+}
+
+export const communityOnlyPosts: SeedPost[] = [
+  {
+    text: '옥상 정원에서 본 노을이에요. 저녁 8시까지 열려 있답니다.',
+    imageCount: 2,
+    likeCount: 6,
+    reportCount: 0,
+    commentTexts: ['주말에 아이와 가 봐야겠어요.'],
+  },
+  {
+    text: '근처에 일요일에도 여는 소아과가 있을까요?',
+    imageCount: 0,
+    likeCount: 1,
+    reportCount: 0,
+    commentTexts: ['사거리 상가 3층이 오전 진료를 해요.'],
+  },
+  {
+    text: '전동 드릴 필요하신 분께 빌려드려요. 댓글 남겨 주세요.',
+    imageCount: 0,
+    likeCount: 8,
+    reportCount: 0,
+    commentTexts: [],
+  },
+];
+
+export const iotComplexPosts: SeedPost[] = [
   {
     text: '뒷산 산책로가 새로 정비됐어요. 해 질 무렵에 올라가면 경치가 정말 좋습니다.',
     imageCount: 3,

@@ -15,13 +15,16 @@ import { ballots, votes } from '../../src/features/votes/tables.ts';
 import {
   seedFacilities,
   seedNotices,
-  seedPosts,
   seedVotes,
+  type SeedPost,
 } from './communityContent.ts';
 import { generateLandscapeImage } from './generatedImages.ts';
 import { getSeedTime, type SeedContext } from './seedContext.ts';
 
-async function insertPosts(context: SeedContext): Promise<void> {
+async function insertPosts(
+  context: SeedContext,
+  seedPosts: SeedPost[],
+): Promise<void> {
   const { transaction, complexId, head, otherResidents } = context;
   const getUserId = (index: number) => (otherResidents[index] ?? head).userId;
   for (const [
@@ -32,17 +35,15 @@ async function insertPosts(context: SeedContext): Promise<void> {
     const authorId = getUserId(index);
     const createdAt = getSeedTime(context, -1 - index, `1${8 - index}:24`);
     const imageIds = Array.from({ length: imageCount }, generateId);
-    await transaction
-      .insert(posts)
-      .values({
-        id: postId,
-        complexId,
-        authorId,
-        text,
-        imageIds,
-        reportCount,
-        createdAt,
-      });
+    await transaction.insert(posts).values({
+      id: postId,
+      complexId,
+      authorId,
+      text,
+      imageIds,
+      reportCount,
+      createdAt,
+    });
     for (const [imageIndex, id] of imageIds.entries()) {
       const image = await encodeImage(
         await generateLandscapeImage(index + imageIndex),
@@ -57,15 +58,13 @@ async function insertPosts(context: SeedContext): Promise<void> {
         -1 - index,
         `2${commentIndex}:05`,
       );
-      await transaction
-        .insert(comments)
-        .values({
-          postId,
-          complexId,
-          authorId: getUserId(index + commentIndex + 3),
-          text: commentText,
-          createdAt: commentedAt,
-        });
+      await transaction.insert(comments).values({
+        postId,
+        complexId,
+        authorId: getUserId(index + commentIndex + 3),
+        text: commentText,
+        createdAt: commentedAt,
+      });
     }
     for (const { userId } of otherResidents.slice(0, likeCount)) {
       await transaction.insert(postLikes).values({ postId, userId });
@@ -82,30 +81,26 @@ async function insertFacilities(context: SeedContext): Promise<void> {
   const { transaction, complexId, head, otherResidents } = context;
   for (const [index, facility] of seedFacilities.entries()) {
     const facilityId = generateId();
-    await transaction
-      .insert(facilities)
-      .values({
-        ...facility,
-        id: facilityId,
-        complexId,
-        closedDates: [],
-        isOpen: true,
-      });
+    await transaction.insert(facilities).values({
+      ...facility,
+      id: facilityId,
+      complexId,
+      closedDates: [],
+      isOpen: true,
+    });
     const start = getSeedTime(context, index + 1, '10:00');
     const end = new Date(start.getTime() + facility.slotMinutes * 60_000);
     const residents = (
       index === 0 ? [head, ...otherResidents] : otherResidents
     ).slice(0, facility.capacity);
-    await transaction
-      .insert(bookings)
-      .values(
-        residents.map(({ household }) => ({
-          facilityId,
-          householdId: household.id,
-          start,
-          end,
-        })),
-      );
+    await transaction.insert(bookings).values(
+      residents.map(({ household }) => ({
+        facilityId,
+        householdId: household.id,
+        start,
+        end,
+      })),
+    );
   }
 }
 
@@ -139,18 +134,19 @@ async function insertVotes(context: SeedContext): Promise<void> {
   }
 }
 
-export async function seedCommunity(context: SeedContext): Promise<void> {
+export async function seedCommunity(
+  context: SeedContext,
+  seedPosts: SeedPost[],
+): Promise<void> {
   const { transaction, complexId } = context;
-  await transaction
-    .insert(notices)
-    .values(
-      seedNotices.map(({ dayOffset, ...notice }) => ({
-        ...notice,
-        complexId,
-        publishedAt: getSeedTime(context, dayOffset, '09:30'),
-      })),
-    );
-  await insertPosts(context);
+  await transaction.insert(notices).values(
+    seedNotices.map(({ dayOffset, ...notice }) => ({
+      ...notice,
+      complexId,
+      publishedAt: getSeedTime(context, dayOffset, '09:30'),
+    })),
+  );
+  await insertPosts(context, seedPosts);
   await insertFacilities(context);
   await insertVotes(context);
 }

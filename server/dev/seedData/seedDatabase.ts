@@ -5,6 +5,7 @@ import type { ServiceDependencies } from '../../src/dependencies.ts';
 import { complexes } from '../../src/features/complexes/tables.ts';
 import { publishConsentDocument } from '../../src/features/consent/consent.ts';
 import { readConsentFiles } from '../../src/features/consent/consentFiles.ts';
+import { communityOnlyPosts, iotComplexPosts } from './communityContent.ts';
 import { seedCommunity } from './seedCommunity.ts';
 import { seedDevices } from './seedDevices.ts';
 import { iotComplexId, seedResidents } from './seedResidents.ts';
@@ -40,7 +41,7 @@ export async function seedDatabase(
     });
     await seedDevices(iotContext);
     await seedServices(iotContext);
-    await seedCommunity(iotContext);
-    await seedCommunity(communityOnlyContext);
+    await seedCommunity(iotContext, iotComplexPosts);
+    await seedCommunity(communityOnlyContext, communityOnlyPosts);
   });
 }

@@ -116,17 +116,15 @@ async function insertControlLog(
     Partial<typeof controlLogs.$inferInsert>,
 ) {
   const { household, userId } = context.head;
-  await context.transaction
-    .insert(controlLogs)
-    .values({
-      householdId: household.id,
-      occupancyIndex: 0,
-      target: 'device',
-      source: 'app',
-      userId: row.source ? null : userId,
-      result: 'ok',
-      ...row,
-    });
+  await context.transaction.insert(controlLogs).values({
+    householdId: household.id,
+    occupancyIndex: 0,
+    target: 'device',
+    source: 'app',
+    userId: row.source ? null : userId,
+    result: 'ok',
+    ...row,
+  });
 }
 
 async function insertAutomation(
@@ -197,16 +195,14 @@ export async function seedDevices(context: SeedContext): Promise<void> {
 
   const departedAt = getSeedTime(context, -1, '08:21');
   const returnedAt = getSeedTime(context, -1, '18:47');
-  await transaction
-    .insert(securityStates)
-    .values({
-      householdId,
-      mode: 'off',
-      observedAt: returnedAt,
-      changedAt: returnedAt,
-      changedBy: head.userId,
-      changeSource: 'app',
-    });
+  await transaction.insert(securityStates).values({
+    householdId,
+    mode: 'off',
+    observedAt: returnedAt,
+    changedAt: returnedAt,
+    changedBy: head.userId,
+    changeSource: 'app',
+  });
   await insertControlLog(context, {
     target: 'elevator',
     command: { floor: 12 },

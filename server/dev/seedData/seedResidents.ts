@@ -68,13 +68,11 @@ async function insertUser(
       .returning(),
   );
   if (membership) {
-    await transaction
-      .insert(memberships)
-      .values({
-        ...membership,
-        userId: user.id,
-        statusChangedAt: subtractDuration(now, { days: 2 }),
-      });
+    await transaction.insert(memberships).values({
+      ...membership,
+      userId: user.id,
+      statusChangedAt: subtractDuration(now, { days: 2 }),
+    });
   }
   return user.id;
 }

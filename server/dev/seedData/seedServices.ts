@@ -38,16 +38,14 @@ async function insertEvent(
   collectedAt?: Date,
 ): Promise<string> {
   const id = generateId();
-  await transaction
-    .insert(events)
-    .values({
-      id,
-      householdId: head.household.id,
-      type: payload.type,
-      payload,
-      at,
-      collectedAt,
-    });
+  await transaction.insert(events).values({
+    id,
+    householdId: head.household.id,
+    type: payload.type,
+    payload,
+    at,
+    collectedAt,
+  });
   return id;
 }
 
@@ -85,13 +83,11 @@ async function seedEvents(context: SeedContext): Promise<void> {
       { type: 'visitor', location: index % 2 === 0 ? 'frontDoor' : 'lobby' },
       capturedAt,
     );
-    await context.transaction
-      .insert(visitorImages)
-      .values({
-        eventId,
-        capturedAt,
-        ...(await encodeImage(await generateVisitorImage(index))),
-      });
+    await context.transaction.insert(visitorImages).values({
+      eventId,
+      capturedAt,
+      ...(await encodeImage(await generateVisitorImage(index))),
+    });
   }
   await insertEvent(
     context,
