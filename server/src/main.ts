@@ -10,6 +10,10 @@ async function main(): Promise<void> {
   loadEnvironmentFile();
   const config = parseConfig(process.env);
   const logger = createLogger(config.logLevel);
+  // graphile-worker releases its LISTEN connection twice if that fails while a runner shuts down.
+  process.on('unhandledRejection', error =>
+    logger.error({ err: error }, 'Unhandled promise rejection'),
+  );
   const server = createServer({
     config,
     logger,

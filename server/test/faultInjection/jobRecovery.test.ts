@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { enqueueJob } from '../../src/jobs/enqueueJob.ts';
 import {
   countRepeatedCommands,
+  countRunsByStatus,
   waitForFinalRuns,
 } from '../support/runProgress.ts';
 import {
@@ -28,6 +29,21 @@ describe('the job worker after a database outage', () => {
     await waitForFinalRuns(environment, complex, 200);
 
     expect(countRepeatedCommands(complex)).toBe(0);
+  });
+
+  it('runs jobs although the query that registers the job names failed', async () => {
+    const proxy = await environment.startProxy();
+    await Promise.all([
+      proxy.resetNextQuery('executeAutomationRuns'),
+      environment.startServer(proxy.url),
+    ]);
+
+    const complex = await startAutomationBurst(environment, 1);
+    await waitForFinalRuns(environment, complex, 1);
+
+    expect(await countRunsByStatus(environment, complex)).toEqual({
+      completed: 1,
+    });
   });
 });
 

@@ -1,10 +1,12 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { describe, expect, it } from 'vitest';
+import { enqueueJob } from '../../src/jobs/enqueueJob.ts';
 import { createApiClient } from '../support/apiClient.ts';
 import { sendCommand } from '../support/deviceRequests.ts';
 import { createResident } from '../support/factories.ts';
 import { countRunsByStatus, waitForFinalRuns } from '../support/runProgress.ts';
+import { waitUntil } from '../support/waitUntil.ts';
 import {
   startAutomationBurst,
   waitForGatewayCommands,
@@ -13,6 +15,17 @@ import { interruptAdapterListen } from './socketSteps.ts';
 import { useProcessEnvironment } from './useProcessEnvironment.ts';
 
 const environment = useProcessEnvironment();
+
+function waitForClosedPort(server) {
+  return waitUntil('the server rejects connections', () =>
+    createApiClient(server.url)
+      .get('/health')
+      .then(
+        () => false,
+        () => true,
+      ),
+  );
+}
 
 describe('SIGTERM', () => {
   it('finishes a request in flight before the process exits', async () => {
@@ -62,6 +75,35 @@ describe('SIGTERM', () => {
     const [exitCode] = await Promise.all([
       server.stop('SIGTERM'),
       once(stalledRequest, 'error'),
+    ]);
+
+    expect(exitCode).toBe(0);
+  });
+
+  it('exits after recording a job failed while three others were in progress', async () => {
+    const { server, proxy } = await environment.startProxiedServer();
+    for (let jobIndex = 0; jobIndex < 3; jobIndex++) {
+      const complex = await startAutomationBurst(environment, 1, {
+        delayMs: 3_000,
+      });
+      await waitForGatewayCommands(complex.gateway, 1);
+    }
+    await Promise.all([
+      proxy.resetNextQuery('complete_job'),
+      enqueueJob(environment.db, 'runScheduler', {}),
+    ]);
+
+    expect(await server.stop('SIGTERM')).toBe(0);
+  });
+
+  it("exits normally although the job worker's LISTEN fails during the shutdown", async () => {
+    const proxy = await environment.startProxy();
+    proxy.withholdResponses('LISTEN "jobs');
+    const server = await environment.startServer(proxy.url);
+
+    const [exitCode] = await Promise.all([
+      server.stop('SIGTERM'),
+      waitForClosedPort(server).then(() => proxy.startOutage()),
     ]);
 
     expect(exitCode).toBe(0);

@@ -70,6 +70,15 @@ export class DatabaseProxy {
     });
   }
 
+  /** A connection that sends `queryText` receives no further data. */
+  withholdResponses(queryText: string): void {
+    this.onClientData = (chunk, clientSocket) => {
+      if (chunk.includes(queryText)) {
+        clientSocket.cork();
+      }
+    };
+  }
+
   private forwardConnection(clientSocket: Socket): void {
     if (!this.isAvailable) {
       clientSocket.resetAndDestroy();

@@ -88,14 +88,19 @@ export class ProcessEnvironment implements FactoryContext {
     return server;
   }
 
+  async startProxy(): Promise<DatabaseProxy> {
+    const proxy = new DatabaseProxy(this.databaseUrl);
+    await proxy.start();
+    this.registerCleanup(() => proxy.stop());
+    return proxy;
+  }
+
   /** Starts a server whose PostgreSQL connections pass through a proxy of its own. */
   async startProxiedServer(): Promise<{
     server: ServerProcess;
     proxy: DatabaseProxy;
   }> {
-    const proxy = new DatabaseProxy(this.databaseUrl);
-    await proxy.start();
-    this.registerCleanup(() => proxy.stop());
+    const proxy = await this.startProxy();
     return { server: await this.startServer(proxy.url), proxy };
   }
 }
