@@ -13,6 +13,7 @@ import { deleteExpiredReceipts } from './features/gatewayReports/processReportBa
 import {
   enqueueGatewayPolls,
   pollGateway,
+  syncConcurrency,
 } from './features/gatewaySync/pollGateway.ts';
 import { syncHousehold } from './features/gatewaySync/syncHousehold.ts';
 import { announceNotice } from './features/notices/noticeChanges.ts';
@@ -28,6 +29,7 @@ import {
 import { closeDueVotes } from './features/votes/closeDueVotes.ts';
 import { deleteAbandonedJobs } from './jobs/deleteAbandonedJobs.ts';
 import type { JobHandlers } from './jobs/JobWorker.ts';
+import { PerComplexQueue } from './jobs/PerComplexQueue.ts';
 
 export const crontab = [
   '* * * * * runScheduler ?max=1&priority=-10',
@@ -77,16 +79,28 @@ export function createJobHandlers(
   dependencies: ServiceDependencies,
 ): JobHandlers {
   const runExecutor = new RunExecutor(dependencies);
+  const gatewayQueue = new PerComplexQueue(
+    syncConcurrency,
+    dependencies.logger,
+  );
   return {
     runScheduler: () => runSteps(dependencies, schedulerSteps),
     deleteExpiredData: () => runSteps(dependencies, retentionSteps),
     disconnectSockets: ({ room }) => dependencies.realtime.disconnectRoom(room),
     pollGateway: ({ complexId }, signal) =>
       pollGateway(dependencies, complexId, signal),
-    syncHousehold: ({ householdId }) =>
-      syncHousehold(dependencies, householdId),
-    deliverVisitorCar: ({ reservationId }) =>
-      deliverReservation(dependencies, reservationId),
+    syncHousehold: ({ complexId, householdId }, signal) =>
+      gatewayQueue.runTasks(
+        complexId,
+        [() => syncHousehold(dependencies, householdId)],
+        signal,
+      ),
+    deliverVisitorCar: ({ complexId, reservationId }, signal) =>
+      gatewayQueue.runTasks(
+        complexId,
+        [() => deliverReservation(dependencies, reservationId)],
+        signal,
+      ),
     announceNotice: ({ noticeId }) => announceNotice(dependencies, noticeId),
     sendHouseholdPush: payload => sendHouseholdPush(dependencies, payload),
     sendComplexPush: payload => sendComplexPush(dependencies, payload),

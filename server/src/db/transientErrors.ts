@@ -1,8 +1,9 @@
 import { unwrapQueryError } from '../logger.ts';
 
-// SQLSTATE: connection exception, shutdown, too many connections, deadlock. Then socket and DNS errors.
+// SQLSTATE: connection exception, shutdown, too many connections, connections disallowed, deadlock.
+// Then socket and DNS errors.
 const transientCodePattern =
-  /^(08...|57P0.|53300|40P01|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOENT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)$/;
+  /^(08...|57P0.|53300|55000|40P01|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOENT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)$/;
 
 // pg gives these errors no code.
 const transientMessagePattern =

@@ -16,7 +16,7 @@ export type JobHandlers = {
 
 type JobName = keyof JobPayloads;
 
-/** These have their own worker slots, because any number of them can wait for one gateway. */
+/** These have their own worker slots, so that unresponsive gateways cannot delay the scheduler or a push. */
 const gatewayJobNames: JobName[] = [
   'pollGateway',
   'syncHousehold',

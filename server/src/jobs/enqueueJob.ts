@@ -14,8 +14,8 @@ export interface JobPayloads {
   deleteExpiredData: object;
   disconnectSockets: { room: Room };
   pollGateway: { complexId: string };
-  syncHousehold: { householdId: string };
-  deliverVisitorCar: { reservationId: string };
+  syncHousehold: { complexId: string; householdId: string };
+  deliverVisitorCar: { complexId: string; reservationId: string };
   announceNotice: { noticeId: string };
   sendHouseholdPush: { householdId: string; message: PushMessage };
   sendComplexPush: {

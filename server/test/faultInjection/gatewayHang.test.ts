@@ -57,27 +57,52 @@ describe('a gateway that hangs with 1,000 runs due', () => {
   });
 });
 
+async function enqueueSyncs(complex, householdCount) {
+  for (const householdId of await insertHouseholds(
+    environment,
+    complex,
+    householdCount,
+  )) {
+    await enqueueJob(environment.db, 'syncHousehold', {
+      complexId: complex.id,
+      householdId,
+    });
+  }
+}
+
+async function startHangingSyncs() {
+  await environment.startServer();
+  const complex = await createComplex(environment);
+  complex.gateway.failureMode = 'hang';
+  await enqueueSyncs(complex, 12);
+  await waitUntil(
+    '4 syncs are waiting for the gateway',
+    () => complex.gateway.requests.length >= 4,
+  );
+  return complex;
+}
+
 describe('a gateway that hangs with more household syncs than worker slots', () => {
-  it("completes another complex's automations before the first sync times out", async () => {
-    await environment.startServer();
-    const hungComplex = await createComplex(environment);
-    hungComplex.gateway.failureMode = 'hang';
-    for (const householdId of await insertHouseholds(
-      environment,
-      hungComplex,
-      12,
-    )) {
-      await enqueueJob(environment.db, 'syncHousehold', { householdId });
-    }
+  it("syncs another complex's household before the first sync times out", async () => {
+    const hungComplex = await startHangingSyncs();
+    const otherComplex = await createComplex(environment);
+
+    await enqueueSyncs(otherComplex, 1);
     await waitUntil(
-      '4 jobs are waiting for the gateway',
-      () => hungComplex.gateway.requests.length >= 4,
+      'the other gateway has received a sync',
+      () => otherComplex.gateway.getRequests('household').length === 1,
     );
+
+    expect(hungComplex.gateway.getRequests('household')).toHaveLength(4);
+  });
+
+  it("completes another complex's automations before the first sync times out", async () => {
+    const hungComplex = await startHangingSyncs();
 
     const otherComplex = await startAutomationBurst(environment, 10);
     await waitForFinalRuns(environment, otherComplex, 10);
 
     expect(await selectCommandKeys(environment, 'ok')).toHaveLength(10);
-    expect(hungComplex.gateway.requests).toHaveLength(4);
+    expect(hungComplex.gateway.getRequests('household')).toHaveLength(4);
   });
 });

@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
-import PQueue from 'p-queue';
 import type { ServiceDependencies } from '../../dependencies.ts';
+import { PerComplexQueue } from '../../jobs/PerComplexQueue.ts';
 import { executeNextRun } from './executeRun.ts';
 import { isRunQueued } from './runLimits.ts';
 import { automationRuns } from './tables.ts';
@@ -8,43 +8,33 @@ import { automationRuns } from './tables.ts';
 const concurrencyPerComplex = 50;
 
 export class RunExecutor {
-  private readonly queuesByComplexId = new Map<string, PQueue>();
+  private readonly queue: PerComplexQueue;
 
-  constructor(private readonly dependencies: ServiceDependencies) {}
+  constructor(private readonly dependencies: ServiceDependencies) {
+    this.queue = new PerComplexQueue(
+      concurrencyPerComplex,
+      dependencies.logger,
+    );
+  }
 
-  /**
-   * Only the job that finds the complex idle waits for its runs; later jobs add consumers and return.
-   * A gateway that hangs therefore occupies one worker slot.
-   */
   async executeQueuedRuns(
     complexId: string,
     shutdownSignal: AbortSignal,
   ): Promise<void> {
-    const { db, logger } = this.dependencies;
-    const queuedRunCount = await db.$count(
+    const queuedRunCount = await this.dependencies.db.$count(
       automationRuns,
       and(eq(automationRuns.complexId, complexId), isRunQueued),
     );
-    const queue =
-      this.queuesByComplexId.get(complexId) ??
-      new PQueue({ concurrency: concurrencyPerComplex });
-    this.queuesByComplexId.set(complexId, queue);
-
-    const wasIdle = queue.pending === 0;
     const consumerCount = Math.min(
       queuedRunCount,
-      concurrencyPerComplex - queue.size,
+      concurrencyPerComplex - this.queue.countWaitingTasks(complexId),
     );
-    for (let index = 0; index < consumerCount; index++) {
-      queue
-        .add(() => this.consumeRuns(complexId, shutdownSignal))
-        .catch((error: unknown) =>
-          logger.error({ err: error, complexId }, 'Automation run failed'),
-        );
-    }
-    if (wasIdle) {
-      await queue.onIdle();
-    }
+    const consumeRuns = () => this.consumeRuns(complexId, shutdownSignal);
+    await this.queue.runTasks(
+      complexId,
+      Array.from({ length: consumerCount }, () => consumeRuns),
+      shutdownSignal,
+    );
   }
 
   private async consumeRuns(

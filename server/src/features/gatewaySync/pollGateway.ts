@@ -14,7 +14,7 @@ import { retryDeliveries } from '../visitorCars/deliveries.ts';
 import { lenientStatusOperation } from './schemas.ts';
 import { syncHousehold } from './syncHousehold.ts';
 
-const syncConcurrency = 4;
+export const syncConcurrency = 4;
 
 /** With the gateway timeout of the last request, a poll ends before the next one starts. */
 const pollTimeLimitMs = 45_000;

@@ -67,6 +67,7 @@ async function requestDeviceSync(
       .set({ deviceSyncPending: true })
       .where(eq(households.id, household.id));
     await enqueueJob(transaction, 'syncHousehold', {
+      complexId: household.complexId,
       householdId: household.id,
     });
   }

@@ -36,7 +36,10 @@ export async function enqueueDelivery(
       target: reservationDeliveries.reservationId,
       set: { reservation },
     });
-  await enqueueJob(transaction, 'deliverVisitorCar', { reservationId: row.id });
+  await enqueueJob(transaction, 'deliverVisitorCar', {
+    complexId: complex.id,
+    reservationId: row.id,
+  });
 }
 
 async function sendDeliveries(

@@ -5,16 +5,16 @@ function buildError(code) {
   return Object.assign(new Error(code), { code });
 }
 
-// A proxy on loopback cannot cause these errors.
 describe('isTransientDatabaseError', () => {
   it.each([
+    '55000',
     '57P01',
     '57P03',
     'EHOSTUNREACH',
     'ENETUNREACH',
     'ENOTFOUND',
     'EAI_AGAIN',
-  ])('is true for %s, which a restart of the database host causes', code => {
+  ])('is true for %s, which database maintenance can cause', code => {
     expect(isTransientDatabaseError(buildError(code))).toBe(true);
   });
 
