@@ -24,7 +24,7 @@ export class PerComplexQueue {
     const wasIdle = queue.pending === 0;
     for (const runTask of tasks) {
       queue
-        .add(() => (shutdownSignal.aborted ? undefined : runTask()))
+        .add(async () => (shutdownSignal.aborted ? undefined : runTask()))
         .catch((error: unknown) => this.logger.error({ err: error, complexId }, 'Job failed'));
     }
     if (wasIdle) {
