@@ -16,6 +16,7 @@ import {
   openScreen,
   pressDialogButton,
 } from './support/navigation.ts';
+import { waitForStoredText } from './support/storage.ts';
 
 /** The browser's clock is paused during the taps, so that a slow machine cannot exceed the debounce interval. */
 async function increaseTargetTemperature(
@@ -110,13 +111,15 @@ test('updates the summary line after a wall pad change', async ({
   await expect(getText(page, '1 light on · gas open')).toBeVisible();
 });
 
-test('shows the weather once the gateway reports it', async ({
+test('shows the weather of the gateway at the next launch', async ({
   page,
   environment,
 }) => {
   await expect(getText(page, 'Weather unavailable')).toBeVisible();
+  await waitForStoredText(page, 'Living room light');
 
   await environment.runCronJob('runScheduler');
+  await page.reload();
 
   await expect(getText(page, '4°C Clear')).toBeVisible();
 });
