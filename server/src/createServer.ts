@@ -7,6 +7,7 @@ import { createClientApi, createGatewayApi } from './createApi.ts';
 import { createJobHandlers, crontab } from './createJobHandlers.ts';
 import { createDatabase, createPool } from './db/database.ts';
 import { migrateDatabase } from './db/migrate.ts';
+import { SharedTransactions } from './db/SharedTransactions.ts';
 import type { ServiceDependencies } from './dependencies.ts';
 import { resolveSocketRooms } from './features/access/socketRooms.ts';
 import { triggerOnStateChange } from './features/automations/stateTriggers.ts';
@@ -43,8 +44,11 @@ export function createServer({
   mailer,
   createPushSender,
 }: ServerOptions): MaruServer {
+  // Pipelining lets the bodies of a shared transaction use one connection concurrently.
   const db = createDatabase(
-    createPool(config.databaseUrl, config.databasePoolSize, logger),
+    createPool(config.databaseUrl, config.databasePoolSize, logger, {
+      pipeline: true,
+    }),
   );
   const realtime = new RealtimeServer(config.databaseUrl, logger);
   const gatewayClient = new GatewayClient(config.gatewayTimeoutMs);
@@ -58,6 +62,7 @@ export function createServer({
     gatewayClient,
     pushSender: createPushSender(realtime),
     rateLimiter: new RateLimiter(db),
+    sharedTransactions: new SharedTransactions(db),
     onStateChange: (transaction, change) =>
       triggerOnStateChange(dependencies, transaction, change),
   };

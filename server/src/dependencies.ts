@@ -1,6 +1,7 @@
 import type { Clock } from './clock.ts';
 import type { Config, OperatorConfig } from './config.ts';
 import type { Database, Transaction } from './db/database.ts';
+import type { SharedTransactions } from './db/SharedTransactions.ts';
 import type { GatewayClient } from './gateway/GatewayClient.ts';
 import type { RateLimiter } from './http/RateLimiter.ts';
 import type { Logger } from './logger.ts';
@@ -39,6 +40,7 @@ export interface ServiceDependencies extends OperatorDependencies {
   pushSender: PushSender;
   rateLimiter: RateLimiter;
   realtime: RealtimeServer;
+  sharedTransactions: SharedTransactions;
   /** Awaited inside the transaction that writes the state, so that a crash loses no trigger. */
   onStateChange(transaction: Transaction, change: StateChange): Promise<void>;
 }

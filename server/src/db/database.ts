@@ -16,8 +16,10 @@ export function createPool(
   databaseUrl: string,
   maxConnectionCount: number,
   logger: Logger,
+  options?: pg.PoolConfig,
 ): pg.Pool {
   const pool = new pg.Pool({
+    ...options,
     connectionString: databaseUrl,
     max: maxConnectionCount,
     connectionTimeoutMillis: 10_000,

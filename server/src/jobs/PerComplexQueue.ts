@@ -17,15 +17,23 @@ export class PerComplexQueue {
     return this.queuesByComplexId.get(complexId)?.size ?? 0;
   }
 
-  async runTasks(complexId: string, tasks: (() => Promise<void>)[], shutdownSignal: AbortSignal): Promise<void> {
-    const queue = this.queuesByComplexId.get(complexId) ?? new PQueue({ concurrency: this.concurrency });
+  async runTasks(
+    complexId: string,
+    tasks: (() => Promise<void>)[],
+    shutdownSignal: AbortSignal,
+  ): Promise<void> {
+    const queue =
+      this.queuesByComplexId.get(complexId) ??
+      new PQueue({ concurrency: this.concurrency });
     this.queuesByComplexId.set(complexId, queue);
 
     const wasIdle = queue.pending === 0;
     for (const runTask of tasks) {
       queue
         .add(async () => (shutdownSignal.aborted ? undefined : runTask()))
-        .catch((error: unknown) => this.logger.error({ err: error, complexId }, 'Job failed'));
+        .catch((error: unknown) =>
+          this.logger.error({ err: error, complexId }, 'Job failed'),
+        );
     }
     if (wasIdle) {
       await queue.onIdle();

@@ -15,11 +15,17 @@ export interface SocketRooms {
 
 type RoomResolver = (authorization: unknown) => Promise<SocketRooms>;
 
+type RoomEvent = [room: Room, eventName: string, payload: unknown];
+
 const lossReportDelayMs = 500;
+
+/** Keeps a usual batch within one NOTIFY payload. The adapter sends a larger one through its table. */
+const maxEventsPerMessage = 25;
 
 export class RealtimeServer {
   private isAcceptingConnections = true;
   private lossReportTimer?: NodeJS.Timeout;
+  private readonly unpublishedEvents: RoomEvent[] = [];
   private readonly io = new Server({
     transports: ['websocket'],
     serveClient: false,
@@ -46,6 +52,9 @@ export class RealtimeServer {
     );
     this.io.on('messagesLost', () => this.closeLocalTransports());
     this.adapterConnection.on('queryFailed', () => this.scheduleLossReport());
+    this.io.on('roomEvents', (events: RoomEvent[]) =>
+      events.forEach(event => this.emitLocally(event)),
+    );
     this.io.adapter(this.adapterConnection.createAdapter());
     await once(this.adapterConnection, 'listening');
 
@@ -70,6 +79,7 @@ export class RealtimeServer {
   }
 
   async stop(): Promise<void> {
+    this.publishEvents();
     await this.io.close();
     clearTimeout(this.lossReportTimer);
     await this.adapterConnection.close();
@@ -80,13 +90,19 @@ export class RealtimeServer {
     eventName: Name,
     payload: SocketEvents[Name],
   ): void {
-    this.io.to(room).emit<string>(eventName, payload);
+    const event: RoomEvent = [room, eventName, payload];
+    this.emitLocally(event);
+    this.unpublishedEvents.push(event);
+    if (this.unpublishedEvents.length === 1) {
+      setImmediate(() => this.publishEvents());
+    }
   }
 
   /** Disconnects the room's sockets on every instance. Each client reconnects and is authorised again. */
   disconnectRoom(room: Room): void {
     // The adapter publishes before it acts locally, which leaves time for another event to pass.
     this.io.local.in(room).disconnectSockets(true);
+    this.publishEvents();
     this.io.in(room).disconnectSockets(true);
   }
 
@@ -98,6 +114,20 @@ export class RealtimeServer {
   rejectConnections(): void {
     this.isAcceptingConnections = false;
     this.io.engine.close();
+  }
+
+  private emitLocally([room, eventName, payload]: RoomEvent): void {
+    this.io.local.to(room).emit(eventName, payload);
+  }
+
+  /** Sends events to the other instances in batches, because each adapter message is a query. */
+  private publishEvents(): void {
+    while (this.unpublishedEvents.length > 0) {
+      this.io.serverSideEmit(
+        'roomEvents',
+        this.unpublishedEvents.splice(0, maxEventsPerMessage),
+      );
+    }
   }
 
   /** Tells the other instances that they missed a message. A report that fails schedules the next one. */

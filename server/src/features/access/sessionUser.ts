@@ -1,5 +1,6 @@
 import { and, eq, sql, type Column } from 'drizzle-orm';
-import { definePreparedQuery } from '../../db/database.ts';
+import { isAnyOf } from '../../db/arrayParameters.ts';
+import { defineBatchedQuery } from '../../db/batching.ts';
 import type { ServiceDependencies } from '../../dependencies.ts';
 import { UnauthenticatedError } from '../../errors.ts';
 import { computeHash } from '../../hashing.ts';
@@ -15,9 +16,10 @@ const lastUsedAtResolutionMs = 60 * 60_000;
 
 // Returns one row per current membership, so two for a resident who is also a manager.
 function defineSessionQuery(statementName: string, lookupColumn: Column) {
-  return definePreparedQuery(executor =>
-    executor
+  return defineBatchedQuery(executor => {
+    const query = executor
       .select({
+        lookupValue: sql<string>`${lookupColumn}`,
         sessionId: sessions.id,
         userId: sessions.userId,
         pushToken: sessions.pushToken,
@@ -42,23 +44,29 @@ function defineSessionQuery(statementName: string, lookupColumn: Column) {
       )
       .leftJoin(complexes, eq(complexes.id, memberships.complexId))
       .leftJoin(households, eq(households.id, memberships.householdId))
-      .where(eq(lookupColumn, sql.placeholder('lookupValue')))
-      .prepare(statementName),
-  );
+      .where(isAnyOf(lookupColumn, sql.placeholder('lookupValues')))
+      .prepare(statementName);
+    return async (lookupValues: readonly string[]) => {
+      const rows = await query.execute({ lookupValues });
+      return lookupValues.map(value =>
+        rows.filter(row => row.lookupValue === value),
+      );
+    };
+  });
 }
 
-const prepareSessionByToken = defineSessionQuery(
+const selectSessionByToken = defineSessionQuery(
   'session_by_token',
   sessions.tokenHash,
 );
-const prepareSessionById = defineSessionQuery('session_by_id', sessions.id);
+const selectSessionById = defineSessionQuery('session_by_id', sessions.id);
 
 async function loadSessionUser(
   { db, clock }: ServiceDependencies,
-  prepareQuery: typeof prepareSessionById,
+  selectSessionRows: typeof selectSessionById,
   lookupValue: string,
 ): Promise<SessionUser> {
-  const rows = await prepareQuery(db).execute({ lookupValue });
+  const rows = await selectSessionRows(db, lookupValue);
   const [session] = rows;
   if (!session || session.lastUsedAt <= getSessionExpiryCutoff(clock)) {
     throw new UnauthenticatedError('Session is unknown, revoked or expired');
@@ -95,7 +103,7 @@ export function authenticateToken(
 ): Promise<SessionUser> {
   return loadSessionUser(
     dependencies,
-    prepareSessionByToken,
+    selectSessionByToken,
     computeHash(token),
   );
 }
@@ -118,5 +126,5 @@ export function getSessionUser(
   dependencies: ServiceDependencies,
   sessionId: string,
 ): Promise<SessionUser> {
-  return loadSessionUser(dependencies, prepareSessionById, sessionId);
+  return loadSessionUser(dependencies, selectSessionById, sessionId);
 }

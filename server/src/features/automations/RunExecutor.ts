@@ -1,7 +1,9 @@
 import { and, eq } from 'drizzle-orm';
+import { batchCalls } from '../../db/batching.ts';
 import type { ServiceDependencies } from '../../dependencies.ts';
 import { PerComplexQueue } from '../../jobs/PerComplexQueue.ts';
-import { executeNextRun } from './executeRun.ts';
+import { claimRuns } from './claimRuns.ts';
+import { executeRun } from './executeRun.ts';
 import { isRunQueued } from './runLimits.ts';
 import { automationRuns } from './tables.ts';
 
@@ -29,7 +31,7 @@ export class RunExecutor {
       queuedRunCount,
       concurrencyPerComplex - this.queue.countWaitingTasks(complexId),
     );
-    const consumeRuns = () => this.consumeRuns(complexId, shutdownSignal);
+    const consumeRuns = this.createConsumer(complexId, shutdownSignal);
     await this.queue.runTasks(
       complexId,
       Array.from({ length: consumerCount }, () => consumeRuns),
@@ -37,13 +39,27 @@ export class RunExecutor {
     );
   }
 
-  private async consumeRuns(
+  /** Consumers that are idle at the same time claim their next runs in one query. */
+  private createConsumer(
     complexId: string,
     shutdownSignal: AbortSignal,
-  ): Promise<void> {
-    let hasExecutedRun = true;
-    while (hasExecutedRun && !shutdownSignal.aborted) {
-      hasExecutedRun = await executeNextRun(this.dependencies, complexId);
-    }
+  ): () => Promise<void> {
+    const claimNextRun = batchCalls(async (requests: readonly string[]) => {
+      const runs = await claimRuns(
+        this.dependencies,
+        complexId,
+        requests.length,
+      );
+      return requests.map((_request, index) => runs[index]);
+    });
+    return async () => {
+      while (!shutdownSignal.aborted) {
+        const run = await claimNextRun(complexId);
+        if (!run) {
+          return;
+        }
+        await executeRun(this.dependencies, run);
+      }
+    };
   }
 }

@@ -1,4 +1,6 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { defineInputRows, isAnyOf } from '../../db/arrayParameters.ts';
+import { generateId } from '../../db/columns.ts';
 import type { Transaction } from '../../db/database.ts';
 import type { ServiceDependencies } from '../../dependencies.ts';
 import { enqueueJob } from '../../jobs/enqueueJob.ts';
@@ -91,7 +93,7 @@ async function loadDecisionContext(
     .innerJoin(complexes, eq(complexes.id, households.complexId))
     .where(
       and(
-        inArray(devices.id, deviceIds),
+        isAnyOf(devices.id, deviceIds),
         eq(devices.online, true),
         eq(complexes.gatewayOnline, true),
       ),
@@ -101,7 +103,7 @@ async function loadDecisionContext(
     .select({ automationId: automationRuns.automationId })
     .from(automationRuns)
     .where(
-      and(inArray(automationRuns.automationId, automationIds), isRunUnfinished),
+      and(isAnyOf(automationRuns.automationId, automationIds), isRunUnfinished),
     );
   return {
     now,
@@ -120,21 +122,26 @@ async function insertRuns(
   transaction: Transaction,
   runs: DecidedRun[],
 ): Promise<DecidedRun[]> {
+  const newRows = runs.map(
+    ({ automation, ...run }): typeof automationRuns.$inferInsert => ({
+      ...run,
+      id: generateId(),
+      automationId: automation.id,
+      complexId: automation.complexId,
+      actions: automation.actions,
+      actionResults: [],
+    }),
+  );
+  const { relation } = defineInputRows(getTableColumns(automationRuns));
   const rows = await transaction
     .insert(automationRuns)
-    .values(
-      runs.map(({ automation, ...run }) => ({
-        ...run,
-        automationId: automation.id,
-        complexId: automation.complexId,
-        actions: automation.actions,
-      })),
-    )
+    .select(sql`select * from ${relation}`)
     .onConflictDoNothing({
       target: [automationRuns.automationId, automationRuns.triggeredAt],
       where: sql`trigger ->> 'type' = 'time'`,
     })
-    .returning({ automationId: automationRuns.automationId });
+    .returning({ automationId: automationRuns.automationId })
+    .execute({ rowsJson: JSON.stringify(newRows) });
   const automationIds = new Set(rows.map(row => row.automationId));
   return runs.filter(run => automationIds.has(run.automation.id));
 }
@@ -164,7 +171,7 @@ export async function recordRuns(
   await transaction
     .update(automations)
     .set({ lastRunAt: context.now })
-    .where(inArray(automations.id, queuedAutomationIds));
+    .where(isAnyOf(automations.id, queuedAutomationIds));
   for (const complexId of new Set(
     queuedAutomations.map(automation => automation.complexId),
   )) {

@@ -1,5 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { definePreparedQuery, type Transaction } from '../../db/database.ts';
+import { isAnyOf } from '../../db/arrayParameters.ts';
+import { defineBatchedQuery } from '../../db/batching.ts';
+import type { Transaction } from '../../db/database.ts';
 import type { ServiceDependencies, StateChange } from '../../dependencies.ts';
 import { findControlLog } from '../controlLogs/controlLogs.ts';
 import { recordRuns } from './recordRuns.ts';
@@ -7,21 +9,38 @@ import type { Condition } from './schemas.ts';
 import { automations } from './tables.ts';
 import { isInstantCondition } from './validateAutomation.ts';
 
-const prepareCandidateLock = definePreparedQuery(executor =>
-  executor
+function buildConditionPattern(change: StateChange): string {
+  return JSON.stringify([
+    change.type === 'deviceState'
+      ? { deviceId: change.deviceId }
+      : { type: change.type },
+  ]);
+}
+
+/** Locks the household's enabled automations that have a condition on what changed. */
+const lockCandidates = defineBatchedQuery(executor => {
+  const query = executor
     .select()
     .from(automations)
     .where(
       and(
-        eq(automations.householdId, sql.placeholder('householdId')),
+        isAnyOf(automations.householdId, sql.placeholder('householdIds')),
         eq(automations.enabled, true),
-        sql`${automations.conditions} @> ${sql.placeholder('conditionPattern')}`,
+        sql`${automations.conditions} @> any(${sql.placeholder('conditionPatterns')})`,
       ),
     )
     .orderBy(automations.id)
     .for('no key update')
-    .prepare('lock_candidate_automations'),
-);
+    .prepare('lock_candidate_automations');
+  return async (changes: readonly StateChange[]) => {
+    const householdIds = changes.map(change => change.householdId);
+    const rows = await query.execute({
+      householdIds,
+      conditionPatterns: changes.map(buildConditionPattern),
+    });
+    return householdIds.map(id => rows.filter(row => row.householdId === id));
+  };
+});
 
 /** Returns the condition that the change made true. */
 function findTrigger(
@@ -56,15 +75,7 @@ export async function triggerOnStateChange(
   change: StateChange,
 ): Promise<void> {
   const { householdId, commandId, observedAt } = change;
-  const conditionPattern = JSON.stringify([
-    change.type === 'deviceState'
-      ? { deviceId: change.deviceId }
-      : { type: change.type },
-  ]);
-  const candidates = await prepareCandidateLock(transaction).execute({
-    householdId,
-    conditionPattern,
-  });
+  const candidates = await lockCandidates(transaction, change);
   const matches = candidates.flatMap(automation => {
     const trigger = findTrigger(automation.conditions, change);
     return trigger ? [{ automation, trigger }] : [];

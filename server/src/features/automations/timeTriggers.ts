@@ -1,4 +1,5 @@
-import { inArray, lte } from 'drizzle-orm';
+import { lte } from 'drizzle-orm';
+import { isAnyOf } from '../../db/arrayParameters.ts';
 import { runTransaction, type Transaction } from '../../db/database.ts';
 import type { ServiceDependencies } from '../../dependencies.ts';
 import { getComplex } from '../complexes/complexes.ts';
@@ -54,7 +55,7 @@ async function advanceSchedules(
     await transaction
       .update(automations)
       .set({ nextRunAt: computeNextRunAt([trigger], timeZone, triggeredAt) })
-      .where(inArray(automations.id, automationIds));
+      .where(isAnyOf(automations.id, automationIds));
   }
 }
 

@@ -1,7 +1,7 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
+import { defineBatchedUpdate } from '../../db/batchedUpdate.ts';
 import { generateId } from '../../db/columns.ts';
 import {
-  definePreparedQuery,
   runTransaction,
   type Database,
   type Transaction,
@@ -48,17 +48,10 @@ interface LoggedCommand<Response> {
   applyResponse(transaction: Transaction, response: Response): Promise<boolean>;
 }
 
-const prepareResultUpdate = definePreparedQuery(executor =>
-  executor
-    .update(controlLogs)
-    .set({ result: sql`${sql.placeholder('result')}` })
-    .where(
-      and(
-        eq(controlLogs.id, sql.placeholder('commandId')),
-        eq(controlLogs.result, 'pending'),
-      ),
-    )
-    .prepare('update_control_log_result'),
+const updatePendingResult = defineBatchedUpdate(
+  controlLogs,
+  { id: controlLogs.id, result: controlLogs.result },
+  sql`${controlLogs.result} = 'pending'`,
 );
 
 async function registerCommand<Response>(
@@ -81,19 +74,17 @@ async function registerCommand<Response>(
 async function recordOutcome<Response extends CommandResponse>(
   dependencies: ServiceDependencies,
   loggedCommand: LoggedCommand<Response>,
-  commandId: string,
+  pendingLog: PendingLog,
   outcome: GatewayOutcome<Response>,
 ): Promise<CommandResult> {
-  const { db, clock, logger } = dependencies;
+  const { db, clock, logger, sharedTransactions } = dependencies;
+  const { id: commandId, householdId } = pendingLog;
   if (outcome.result !== 'ok') {
     logger.warn(
       { commandId, reason: outcome.reason },
       'Gateway did not confirm the command',
     );
-    await prepareResultUpdate(db).execute({
-      commandId,
-      result: outcome.result,
-    });
+    await updatePendingResult(db, { id: commandId, result: outcome.result });
     return outcome.result;
   }
   try {
@@ -104,20 +95,23 @@ async function recordOutcome<Response extends CommandResponse>(
       );
     }
     assertNotFutureObservation(outcome.response.observedAt, clock.now());
-    return await runTransaction(db, async transaction => {
-      const isConfirmed = await loggedCommand.applyResponse(
-        transaction,
-        outcome.response,
-      );
-      const result = isConfirmed ? 'ok' : 'failed';
-      await prepareResultUpdate(transaction).execute({ commandId, result });
-      return result;
-    });
+    return await sharedTransactions.runTransaction(
+      householdId,
+      async transaction => {
+        const isConfirmed = await loggedCommand.applyResponse(
+          transaction,
+          outcome.response,
+        );
+        const result = isConfirmed ? 'ok' : 'failed';
+        await updatePendingResult(transaction, { id: commandId, result });
+        return result;
+      },
+    );
   } catch (error) {
     if (!(error instanceof DomainError)) {
       throw error;
     }
-    return recordOutcome(dependencies, loggedCommand, commandId, {
+    return recordOutcome(dependencies, loggedCommand, pendingLog, {
       result: 'failed',
       reason: error.message,
     });
@@ -160,12 +154,7 @@ export async function executeLoggedCommand<Response extends CommandResponse>(
     unit: household.unit,
     deadlineAt: new Date(row.at.getTime() + config.gatewayTimeoutMs),
   });
-  const result = await recordOutcome(
-    dependencies,
-    loggedCommand,
-    row.id,
-    outcome,
-  );
+  const result = await recordOutcome(dependencies, loggedCommand, row, outcome);
   if (result !== 'ok') {
     realtime.emitEvent(`household:${household.id}`, 'command:failed', {});
   }

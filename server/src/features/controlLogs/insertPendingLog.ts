@@ -1,40 +1,36 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
+import { defineInputRows } from '../../db/arrayParameters.ts';
+import { defineBatchedQuery } from '../../db/batching.ts';
 import { getViolatedForeignKey } from '../../db/constraintErrors.ts';
-import { definePreparedQuery, type QueryExecutor } from '../../db/database.ts';
+import type { QueryExecutor } from '../../db/database.ts';
 import { OccupancyTerminatedError } from '../households/households.ts';
 import { controlLogs, type ControlLogRow } from './tables.ts';
 
 export type PendingLog = Omit<ControlLogRow, 'result'>;
 
-const preparePendingInsert = definePreparedQuery(executor =>
-  executor
+const insertLog = defineBatchedQuery(executor => {
+  const { relation } = defineInputRows(getTableColumns(controlLogs));
+  const query = executor
     .insert(controlLogs)
-    .values({
-      id: sql.placeholder('id'),
-      householdId: sql.placeholder('householdId'),
-      occupancyIndex: sql.placeholder('occupancyIndex'),
-      target: sql.placeholder('target'),
-      deviceId: sql.placeholder('deviceId'),
-      userId: sql.placeholder('userId'),
-      source: sql.placeholder('source'),
-      automationName: sql.placeholder('automationName'),
-      chainDepth: sql.placeholder('chainDepth'),
-      command: sql.placeholder('command'),
-      idempotencyKey: sql.placeholder('idempotencyKey'),
-      at: sql.placeholder('at'),
-      result: 'pending',
-    })
+    .select(sql`select * from ${relation}`)
     .onConflictDoNothing()
-    .prepare('insert_pending_control_log'),
-);
+    .returning({ id: controlLogs.id })
+    .prepare('insert_control_logs');
+  return async (rows: readonly ControlLogRow[]) => {
+    const insertedRows = await query.execute({
+      rowsJson: JSON.stringify(rows),
+    });
+    return rows.map(row => insertedRows.some(({ id }) => id === row.id));
+  };
+});
 
 export async function insertPendingLog(
   executor: QueryExecutor,
   row: PendingLog,
 ): Promise<'inserted' | 'duplicate'> {
   try {
-    const { rowCount } = await preparePendingInsert(executor).execute(row);
-    return rowCount === 0 ? 'duplicate' : 'inserted';
+    const isInserted = await insertLog(executor, { ...row, result: 'pending' });
+    return isInserted ? 'inserted' : 'duplicate';
   } catch (error) {
     if (getViolatedForeignKey(error) === 'control_logs_occupancy_fk') {
       throw new OccupancyTerminatedError(row.householdId);

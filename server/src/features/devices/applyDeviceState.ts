@@ -1,5 +1,5 @@
-import { eq, sql } from 'drizzle-orm';
-import { definePreparedQuery, type Transaction } from '../../db/database.ts';
+import { defineBatchedUpdate } from '../../db/batchedUpdate.ts';
+import type { Transaction } from '../../db/database.ts';
 import type { ServiceDependencies } from '../../dependencies.ts';
 import type { ObservationSource } from '../../gateway/protocol.ts';
 import type { DeviceState } from '../../schemas/state.ts';
@@ -23,19 +23,14 @@ interface DeviceObservation {
   commandId?: string;
 }
 
-const prepareDeviceUpdate = definePreparedQuery(executor =>
-  executor
-    .update(devices)
-    .set({
-      state: sql`${sql.placeholder('state')}`,
-      updatedAt: sql`${sql.placeholder('updatedAt')}`,
-      online: sql`${sql.placeholder('online')}`,
-      onlineObservedAt: sql`${sql.placeholder('onlineObservedAt')}`,
-      version: sql`${sql.placeholder('version')}`,
-    })
-    .where(eq(devices.id, sql.placeholder('id')))
-    .prepare('update_device_state'),
-);
+const updateDeviceState = defineBatchedUpdate(devices, {
+  id: devices.id,
+  state: devices.state,
+  updatedAt: devices.updatedAt,
+  online: devices.online,
+  onlineObservedAt: devices.onlineObservedAt,
+  version: devices.version,
+});
 
 /** `state` and `online` each keep their latest observation. Returns undefined if neither is newer. */
 function mergeObservation(
@@ -122,7 +117,7 @@ export async function applyDeviceState(
     : mergeObservation(previousRow, observation);
   const row = updatedRow ?? previousRow;
   if (updatedRow) {
-    await prepareDeviceUpdate(transaction).execute(updatedRow);
+    await updateDeviceState(transaction, updatedRow);
   }
   // The state of a hidden appliance is stored, so that it is current when the feature is added.
   const isVisibleUpdate = updatedRow && isDeviceVisible(row, scope.complex);

@@ -1,9 +1,7 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import {
-  definePreparedQuery,
-  type QueryExecutor,
-  type Transaction,
-} from '../../db/database.ts';
+import { defineInputRows, isAnyOf } from '../../db/arrayParameters.ts';
+import { defineBatchedQuery } from '../../db/batching.ts';
+import type { QueryExecutor, Transaction } from '../../db/database.ts';
 import { NotFoundError } from '../../errors.ts';
 import { hasFeature } from '../complexes/availability.ts';
 import type { Complex } from '../complexes/tables.ts';
@@ -13,26 +11,50 @@ import type { HouseholdScope } from '../households/households.ts';
 import type { Device } from './schemas.ts';
 import { devices, type DeviceRow } from './tables.ts';
 
-const isInHousehold = eq(devices.householdId, sql.placeholder('householdId'));
-
-const prepareDeviceSelect = definePreparedQuery(executor =>
-  executor
+const selectDevice = defineBatchedQuery(executor => {
+  const query = executor
     .select()
     .from(devices)
-    .where(and(isInHousehold, eq(devices.id, sql.placeholder('deviceId'))))
-    .prepare('select_device'),
-);
+    .where(isAnyOf(devices.id, sql.placeholder('deviceIds')))
+    .prepare('select_devices');
+  return async (deviceIds: readonly string[]) => {
+    const rows = await query.execute({ deviceIds });
+    return deviceIds.map(deviceId => rows.find(({ id }) => id === deviceId));
+  };
+});
 
-const prepareDeviceLock = definePreparedQuery(executor =>
-  executor
+const lockDevice = defineBatchedQuery(executor => {
+  const { householdId, externalId } = devices;
+  const { relation } = defineInputRows({ householdId, externalId });
+  const query = executor
     .select()
     .from(devices)
     .where(
-      and(isInHousehold, eq(devices.externalId, sql.placeholder('externalId'))),
+      and(
+        // Redundant, but makes the planner use the index.
+        isAnyOf(householdId, sql.placeholder('householdIds')),
+        sql`(${householdId}, ${externalId}) in (select * from ${relation})`,
+      ),
     )
+    .orderBy(devices.id)
     .for('no key update')
-    .prepare('lock_device'),
-);
+    .prepare('lock_devices');
+  return async (
+    keys: readonly Pick<DeviceRow, 'householdId' | 'externalId'>[],
+  ) => {
+    const rows = await query.execute({
+      householdIds: keys.map(key => key.householdId),
+      rowsJson: JSON.stringify(keys),
+    });
+    return keys.map(key =>
+      rows.find(
+        row =>
+          row.householdId === key.householdId &&
+          row.externalId === key.externalId,
+      ),
+    );
+  };
+});
 
 export function isDeviceVisible(row: DeviceRow, complex: Complex): boolean {
   return (
@@ -85,11 +107,8 @@ export async function getDeviceRow(
   { complex, household }: HouseholdScope,
   deviceId: string,
 ): Promise<DeviceRow> {
-  const [row] = await prepareDeviceSelect(executor).execute({
-    householdId: household.id,
-    deviceId,
-  });
-  if (!row || !isDeviceVisible(row, complex)) {
+  const row = await selectDevice(executor, deviceId);
+  if (row?.householdId !== household.id || !isDeviceVisible(row, complex)) {
     throw new NotFoundError('Device', deviceId);
   }
   return row;
@@ -101,7 +120,7 @@ export async function lockDeviceRow(
   householdId: string,
   externalId: string,
 ): Promise<DeviceRow> {
-  const [row] = await prepareDeviceLock(transaction).execute({
+  const row = await lockDevice(transaction, {
     householdId,
     externalId,
   });
