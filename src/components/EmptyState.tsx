@@ -6,7 +6,7 @@ import { IconDisc } from './IconDisc';
 import { Column } from './Layout';
 import { Typography } from './Typography';
 
-export interface EmptyStateProps {
+interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;

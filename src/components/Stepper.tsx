@@ -4,7 +4,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Typography } from './Typography';
 
-export interface StepperProps {
+interface StepperProps {
   label: string;
   value: number;
   min: number;

@@ -5,7 +5,7 @@ import { isRejectedRequest } from '../api/apiErrors';
 type ApiState = ReturnType<typeof api.reducer>;
 
 /** At 3 bytes per Hangul character, this stays below Android's limit of 2 MB for one stored value. */
-export const maxPersistedCacheLength = 600_000;
+const maxPersistedCacheLength = 600_000;
 
 /**
  * RTK Query deletes an invalidated entry that no screen shows, which would empty the offline cache

@@ -1,6 +1,6 @@
 const formatsByKey = new Map<string, Intl.DateTimeFormat>();
 
-export const dayMs = 24 * 60 * 60_000;
+const dayMs = 24 * 60 * 60_000;
 
 /** Caches the formats, because constructing one calls into the platform on Hermes. */
 export function formatInstant(
