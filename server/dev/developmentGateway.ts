@@ -14,7 +14,7 @@ import {
   gatewaySimulations,
   simulateElevatorTrip,
 } from './gatewaySimulations.ts';
-import { buildSeedDevices } from './seedData/seedDevices.ts';
+import { buildSeedDevices } from './seedData/buildSeedDevices.ts';
 import { iotComplexId, seedAddress } from './seedData/seedResidents.ts';
 
 /** FakeGateway keeps its state in memory, so it continues from the state that the server last stored. */
@@ -39,8 +39,15 @@ async function restoreGatewayState(
     )
     .innerJoin(securityStates, eq(securityStates.householdId, households.id));
   for (const { household, device, securityMode } of rows) {
-    gateway.getDevice(household, device.externalId).state = device.state;
-    gateway.getHousehold(household).securityMode = securityMode;
+    const fakeHousehold = gateway.getHousehold(household);
+    fakeHousehold.securityMode = securityMode;
+    // The database can have a device that the current seed data lacks.
+    const fakeDevice = fakeHousehold.devices.find(
+      ({ externalId }) => externalId === device.externalId,
+    );
+    if (fakeDevice) {
+      fakeDevice.state = device.state;
+    }
   }
 }
 
