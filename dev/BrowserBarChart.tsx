@@ -1,5 +1,5 @@
-import { StyleSheet,View } from 'react-native';
-import { Row,Touchable,Typography } from '../src/components';
+import { StyleSheet, View } from 'react-native';
+import { Row, Touchable, Typography } from '../src/components';
 import type { BarChartProps } from '../src/native/NativeServices';
 import { useThemeColors } from '../src/theme';
 

@@ -1,5 +1,5 @@
 import type { DateTimeInputProps } from '../src/native/NativeServices';
-import { createThemedStyles,fontFamilies,radii,sizes } from '../src/theme';
+import { createThemedStyles, fontFamilies, radii, sizes } from '../src/theme';
 
 export function BrowserDateTimeInput({
   mode,

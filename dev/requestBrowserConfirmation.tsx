@@ -1,8 +1,8 @@
 import { createRoot } from 'react-dom/client';
-import { Modal,StyleSheet,View } from 'react-native';
-import { Button,Card,Row,Typography } from '../src/components';
+import { Modal, StyleSheet, View } from 'react-native';
+import { Button, Card, Row, Typography } from '../src/components';
 import type { ConfirmationOptions } from '../src/native/NativeServices';
-import { createThemedStyles,spacing } from '../src/theme';
+import { createThemedStyles, spacing } from '../src/theme';
 
 interface ConfirmationDialogProps extends ConfirmationOptions {
   onClose: (isConfirmed: boolean) => void;
