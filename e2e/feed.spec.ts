@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import {
   buildImage,
+  createComment,
   createPost,
 } from '../server/test/support/communityFactories.ts';
 import { signIn } from './support/accountFlows.ts';
@@ -110,6 +111,37 @@ test('adds a comment to a post', async ({ page, otherResident }) => {
   await expect(getTextBox(page, 'Write a comment')).toHaveValue('');
   await expect(getText(page, 'I’ll take two')).toBeVisible();
   await expect(getButton(page, '1 comment')).toBeVisible();
+});
+
+test('lets the author delete a comment', async ({
+  page,
+  resident,
+  otherResident,
+}) => {
+  const post = await createPost(otherResident);
+  await createComment(resident, post);
+
+  await openScreen(page, 'Community', post.text, 'Comment options', 'Delete');
+  await pressDialogButton(page, 'Delete');
+
+  await expect(getText(page, 'No comments yet.')).toBeVisible();
+});
+
+test('adds a reported comment to the manager queue', async ({
+  page,
+  secondPage,
+  otherResident,
+  manager,
+}) => {
+  const post = await createPost(otherResident);
+  const comment = await createComment(otherResident, post);
+  await signIn(secondPage, manager);
+
+  await openScreen(page, 'Community', post.text, 'Comment options', 'Report');
+  await getButton(page, 'Abuse or harassment').click();
+
+  await openScreen(secondPage, 'More', 'Reported content 1 waiting');
+  await expect(getText(secondPage, comment.text)).toBeVisible();
 });
 
 test('toggles a like', async ({ page, otherResident }) => {

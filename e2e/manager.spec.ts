@@ -140,6 +140,20 @@ test('rejects a vote that closes in the past', async ({ page }) => {
   ).toBeVisible();
 });
 
+test('edits an option of a vote without ballots', async ({ page, manager }) => {
+  await createVote(manager);
+  await openCommunitySection(page, 'Votes');
+  await getButton(page, /Recycling day/).click();
+
+  await getButton(page, 'Edit').click();
+  await getTextBox(page, 'Option 1').fill('Every other Sunday');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('radio').first()).toContainText(
+    'Every other Sunday',
+  );
+});
+
 test('deletes a vote without ballots', async ({ page, manager }) => {
   await createVote(manager);
   await openCommunitySection(page, 'Votes');
