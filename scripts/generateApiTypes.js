@@ -11,6 +11,7 @@ const standaloneSchemaNames = [
   'DeviceState',
   'CapabilityValue',
   'EventType',
+  'Weather',
 ];
 
 async function writeGeneratedFile(filepath, source) {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import type { DeviceState } from '../../src/api';
 import {
   buildDashboard,
@@ -103,15 +104,37 @@ describe('device:state', () => {
   });
 });
 
-describe('push:message', () => {
-  it('shows a banner that opens the list of its item', async () => {
+describe('weather:changed', () => {
+  it('shows the weather of the payload on Home', async () => {
     await renderDashboard(fakes);
 
+    await fakes.socketServer.emitEvent('weather:changed', {
+      weather: { condition: 'snow', temperatureCelsius: -3 },
+    });
+
+    expect(await screen.findByText('-3°C Snow')).toBeVisible();
+  });
+});
+
+describe('push:message', () => {
+  beforeEach(async () => {
+    await renderDashboard(fakes);
     await fakes.socketServer.emitEvent('push:message', {
       title: 'A parcel arrived',
       body: 'Locker A-12',
       data: { type: 'parcel', id: 'event' },
     });
+  });
+
+  it('is announced to screen readers', async () => {
+    await screen.findByText('A parcel arrived');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'A parcel arrived. Locker A-12',
+    );
+  });
+
+  it('shows a banner that opens the list of its item', async () => {
     await pressText('A parcel arrived');
 
     expect(

@@ -1,5 +1,5 @@
 import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
-import type { Account, Device, Post, Vote } from './generatedApi';
+import type { Account, Device, Post, Vote, Weather } from './generatedApi';
 import { pagedApi } from './pagedApi';
 
 export type ApiDispatch = ThunkDispatch<
@@ -25,6 +25,12 @@ export function storeVote(vote: Vote) {
     { voteId: vote.id },
     () => vote,
   );
+}
+
+export function storeWeather(weather: Weather | null) {
+  return pagedApi.util.updateQueryData('getDashboard', undefined, dashboard => {
+    dashboard.weather = weather;
+  });
 }
 
 /** Responses and socket events can arrive in any order, so only a higher version is applied. */

@@ -60,6 +60,9 @@ export interface components {
       };
       'members:changed': Record<string, never>;
       'gateway:status': Record<string, never>;
+      'weather:changed': {
+        weather: components['schemas']['Weather'] | null;
+      };
       'devices:changed': Record<string, never>;
       'device:state': {
         /** Format: uuid */
@@ -127,6 +130,21 @@ export interface components {
     CapabilityValue: boolean | number | string;
     /** @enum {string} */
     EventType: 'parcel' | 'visitor' | 'vehicleEntry' | 'emergency';
+    Weather: {
+      /** @enum {string} */
+      condition:
+        | 'clear'
+        | 'partlyCloudy'
+        | 'cloudy'
+        | 'rain'
+        | 'snow'
+        | 'fog'
+        | 'thunderstorm';
+      temperatureCelsius: number;
+      humidityPercent?: number;
+      /** @enum {string} */
+      airQuality?: 'good' | 'moderate' | 'bad' | 'veryBad';
+    };
   };
   responses: never;
   parameters: never;
@@ -140,5 +158,6 @@ export type PushData = components['schemas']['PushData'];
 export type DeviceState = components['schemas']['DeviceState'];
 export type CapabilityValue = components['schemas']['CapabilityValue'];
 export type EventType = components['schemas']['EventType'];
+export type Weather = components['schemas']['Weather'];
 export type $defs = Record<string, never>;
 export type operations = Record<string, never>;

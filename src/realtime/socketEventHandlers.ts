@@ -1,7 +1,12 @@
 import type { Socket } from 'socket.io-client';
 import { api } from '../api';
 import { cacheTags, type CacheTag } from '../api/baseApi';
-import { removePost, storeDeviceUpdate, storePost } from '../api/cacheUpdates';
+import {
+  removePost,
+  storeDeviceUpdate,
+  storePost,
+  storeWeather,
+} from '../api/cacheUpdates';
 import type { SocketEvents } from '../api/generatedSchemas';
 import type { AppStore } from '../store/createStore';
 import { setPushMessage } from '../store/toastSlice';
@@ -17,6 +22,7 @@ const invalidatedTagsByEvent: Record<keyof SocketEvents, readonly CacheTag[]> =
     'push:message': [],
     'members:changed': ['Members', 'Account', 'Dashboard'],
     'gateway:status': ['Dashboard'],
+    'weather:changed': [],
     'devices:changed': ['Dashboard', 'Automations'],
     'device:state': ['ControlHistory'],
     'command:failed': ['ControlHistory'],
@@ -71,6 +77,9 @@ export function registerSocketEventHandlers(
     );
   });
   socket.on('push:message', message => dispatch(setPushMessage(message)));
+  socket.on('weather:changed', ({ weather }) =>
+    dispatch(storeWeather(weather)),
+  );
   socket.on('device:state', ({ deviceId, ...update }) => {
     const hasDashboard =
       api.endpoints.getDashboard.select()(store.getState()).data !== undefined;

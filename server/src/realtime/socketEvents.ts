@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { allowNull } from '../schemas/common.ts';
 import { deviceStateSchema, eventTypeSchema } from '../schemas/state.ts';
+import { weatherSchema } from '../schemas/weather.ts';
 
 export type Room =
   | 'all'
@@ -28,6 +30,7 @@ export const socketEventsSchema = z
     }),
     'members:changed': emptyPayloadSchema,
     'gateway:status': emptyPayloadSchema,
+    'weather:changed': z.object({ weather: allowNull(weatherSchema) }),
     'devices:changed': emptyPayloadSchema,
     'device:state': z.object({
       deviceId: z.uuid(),

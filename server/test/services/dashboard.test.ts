@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 import { fetchDashboard } from '../support/deviceRequests.ts';
 import { createResident } from '../support/factories.ts';
 import { createResidentInComplex } from '../support/householdRequests.ts';
+import { connectSocket } from '../support/SocketRecorder.ts';
 import { useTestEnvironment } from '../support/useTestEnvironment.ts';
 
 const environment = useTestEnvironment();
@@ -58,3 +59,17 @@ it.each([
     });
   },
 );
+
+it('emits weather:changed only for a poll that changes the weather', async () => {
+  const resident = await createResident(environment);
+  await environment.runCronJob('runScheduler');
+  const socket = await connectSocket(environment, resident);
+  await environment.runCronJob('runScheduler');
+
+  resident.gateway.weather = { condition: 'snow', temperatureCelsius: -3 };
+  await environment.runCronJob('runScheduler');
+
+  expect(await socket.waitForEvent('weather:changed')).toEqual({
+    weather: { condition: 'snow', temperatureCelsius: -3 },
+  });
+});

@@ -9,12 +9,12 @@ import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Clock } from '../../src/clock.ts';
-import type { Weather } from '../../src/features/complexes/schemas.ts';
 import type { GatewayDevice } from '../../src/features/devices/gatewaySchemas.ts';
 import type { BatchResult } from '../../src/features/gatewayReports/schemas.ts';
 import type { GatewayReservation } from '../../src/features/visitorCars/schemas.ts';
 import { hasValidSignature, signBody } from '../../src/gateway/signatures.ts';
 import type { DeviceState, SecurityMode } from '../../src/schemas/state.ts';
+import type { Weather } from '../../src/schemas/weather.ts';
 import { buildDefaultDevices } from './gatewayDevices.ts';
 import type {
   Address,

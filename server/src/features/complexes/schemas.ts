@@ -14,23 +14,6 @@ export const featureKeySchema = z
   ])
   .meta({ id: 'FeatureKey' });
 
-export const weatherSchema = z
-  .object({
-    condition: z.enum([
-      'clear',
-      'partlyCloudy',
-      'cloudy',
-      'rain',
-      'snow',
-      'fog',
-      'thunderstorm',
-    ]),
-    temperatureCelsius: z.number().min(-60).max(60),
-    humidityPercent: z.number().min(0).max(100).optional(),
-    airQuality: z.enum(['good', 'moderate', 'bad', 'veryBad']).optional(),
-  })
-  .meta({ id: 'Weather' });
-
 export const complexSummarySchema = z
   .object({
     id: z.uuid(),
@@ -41,5 +24,4 @@ export const complexSummarySchema = z
   .meta({ id: 'ComplexSummary' });
 
 export type FeatureKey = z.infer<typeof featureKeySchema>;
-export type Weather = z.infer<typeof weatherSchema>;
 export type ComplexSummary = z.infer<typeof complexSummarySchema>;

@@ -1,6 +1,7 @@
 import { boolean, date, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineIdColumn, defineTimestampColumn } from '../../db/columns.ts';
-import type { FeatureKey, Weather } from './schemas.ts';
+import type { Weather } from '../../schemas/weather.ts';
+import type { FeatureKey } from './schemas.ts';
 
 export const complexes = pgTable('complexes', {
   id: defineIdColumn(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { allowNull } from '../../schemas/common.ts';
-import { weatherSchema } from '../complexes/schemas.ts';
+import { weatherSchema } from '../../schemas/weather.ts';
 import { deviceSchema } from '../devices/schemas.ts';
 import { elevatorStateSchema } from '../elevator/schemas.ts';
 import { eventSummarySchema, householdEventSchema } from '../events/schemas.ts';

@@ -1,12 +1,13 @@
+import { isDeepStrictEqual } from 'node:util';
 import { and, eq, inArray } from 'drizzle-orm';
 import pMap from 'p-map';
 import { runTransaction } from '../../db/database.ts';
 import type { ServiceDependencies } from '../../dependencies.ts';
 import { enqueueJob, jobPriorities } from '../../jobs/enqueueJob.ts';
+import { weatherSchema } from '../../schemas/weather.ts';
 import { isHomeControlAvailable } from '../complexes/availability.ts';
 import { getComplex } from '../complexes/complexes.ts';
 import { getGatewayEndpoint } from '../complexes/gatewayEndpoint.ts';
-import { weatherSchema } from '../complexes/schemas.ts';
 import { complexes, type Complex } from '../complexes/tables.ts';
 import { isCurrentMembership } from '../households/households.ts';
 import { households, memberships } from '../households/tables.ts';
@@ -46,8 +47,8 @@ async function updateGatewayStatus(
   );
   const gatewayOnline = outcome.result === 'ok';
   const weather = gatewayOnline
-    ? weatherSchema.safeParse(outcome.response.weather).data
-    : undefined;
+    ? (weatherSchema.safeParse(outcome.response.weather).data ?? null)
+    : null;
   if (!gatewayOnline) {
     logger.warn(
       { complexId: complex.id, reason: outcome.reason },
@@ -58,7 +59,7 @@ async function updateGatewayStatus(
   await runTransaction(db, async transaction => {
     await transaction
       .update(complexes)
-      .set({ gatewayOnline, weather: weather ?? null })
+      .set({ gatewayOnline, weather })
       .where(eq(complexes.id, complex.id));
     if (gatewayOnline && !complex.gatewayOnline) {
       const occupiedHouseholdIds = transaction
@@ -73,6 +74,9 @@ async function updateGatewayStatus(
   });
   if (gatewayOnline !== complex.gatewayOnline) {
     realtime.emitEvent(`complex:${complex.id}`, 'gateway:status', {});
+  }
+  if (!isDeepStrictEqual(weather, complex.weather)) {
+    realtime.emitEvent(`complex:${complex.id}`, 'weather:changed', { weather });
   }
   return gatewayOnline;
 }

@@ -5,7 +5,7 @@ import {
 } from '../../gateway/protocol.ts';
 import { timestampInputSchema } from '../../schemas/common.ts';
 import { securityModeSchema } from '../../schemas/state.ts';
-import { weatherSchema } from '../complexes/schemas.ts';
+import { weatherSchema } from '../../schemas/weather.ts';
 import { gatewayDeviceSchema } from '../devices/gatewaySchemas.ts';
 
 export const statusOperation = defineGatewayOperation({
