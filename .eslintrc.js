@@ -57,5 +57,6 @@ module.exports = {
   overrides: [
     { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     { files: ['scripts/**'], env: { node: true } },
+    { files: ['src/api/generatedApi.ts'], rules: { 'dot-notation': 'off' } },
   ],
 };
