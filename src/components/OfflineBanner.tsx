@@ -22,13 +22,7 @@ export function OfflineBanner() {
     return null;
   }
   return (
-    <Row
-      accessible
-      role="alert"
-
-      gap={8}
-      style={styles.banner}
-    >
+    <Row accessible role="alert" gap={8} style={styles.banner}>
       <Icon name="cloud-off-outline" size={18} color="warning" />
       <Column fill>
         <Typography variant="label" color="warning">

@@ -82,12 +82,7 @@ function UnmemoizedDeviceTile({ device }: { device: Device }) {
             </Typography>
           )}
           {failureMessage !== undefined && (
-            <Typography
-              role="alert"
-
-              variant="label"
-              color="danger"
-            >
+            <Typography role="alert" variant="label" color="danger">
               {failureMessage}
             </Typography>
           )}

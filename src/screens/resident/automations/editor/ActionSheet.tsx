@@ -59,7 +59,6 @@ export function ActionSheet({
       footer={
         <Button
           label={t('common.done')}
-
           onPress={() => {
             onSave(action);
             onClose();
