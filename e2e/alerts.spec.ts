@@ -1,9 +1,12 @@
+import type { Page } from '@playwright/test';
 import { getSuccessBody } from '../server/test/support/apiClient.ts';
+import type { TestResident } from '../server/test/support/factories.ts';
 import {
   publishNotice,
   sampleReports,
   sendReport,
 } from '../server/test/support/serviceRequests.ts';
+import type { TestEnvironment } from '../server/test/support/TestEnvironment.ts';
 import { signIn } from './support/accountFlows.ts';
 import { expect, test } from './support/fixtures.ts';
 import {
@@ -15,6 +18,17 @@ import {
 } from './support/locators.ts';
 import { closeScreen, openScreen } from './support/navigation.ts';
 import { waitForStoredText } from './support/storage.ts';
+
+/** Socket events arrive in order, so every earlier push precedes this device state. */
+async function waitForPushDelivery(
+  page: Page,
+  environment: TestEnvironment,
+  resident: TestResident,
+): Promise<void> {
+  await environment.waitForJobs();
+  await sendReport(resident, sampleReports.deviceState);
+  await expect(getButton(page, 'Ventilation high')).toBeVisible();
+}
 
 test('opens a notice from its push banner', async ({
   page,
@@ -71,6 +85,20 @@ test('keeps an emergency on screen across launches until it is acknowledged', as
   await expect(emergencyAlert).toBeHidden();
 });
 
+test('shows no push banner over the banner of the same emergency', async ({
+  page,
+  environment,
+  resident,
+}) => {
+  await signIn(page, resident);
+
+  await sendReport(resident, sampleReports.emergency);
+  await expect(getAlert(page, 'Fire detected')).toBeVisible();
+  await waitForPushDelivery(page, environment, resident);
+
+  expect(await getButton(page, /^Fire detected/).count()).toBe(0);
+});
+
 test('shows no push banner for a disabled notification type', async ({
   page,
   environment,
@@ -84,11 +112,8 @@ test('shows no push banner for a disabled notification type', async ({
   await openScreen(page, 'Home');
 
   await sendReport(resident, sampleReports.parcel);
-  await environment.waitForJobs();
-  // Socket events arrive in order, so a push would precede this one.
-  await sendReport(resident, sampleReports.deviceState);
+  await waitForPushDelivery(page, environment, resident);
 
-  await expect(getButton(page, 'Ventilation high')).toBeVisible();
   // toBeHidden would wait until a banner closes by itself.
   expect(await getButton(page, /^A parcel has arrived/).count()).toBe(0);
 });

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PushData } from '../api/generatedSchemas';
 import { Card, Column, IconButton, IconDisc, ListRow } from '../components';
-import { useAnnouncement } from '../hooks';
+import { useAnnouncement, useDashboardField } from '../hooks';
 import { useAppDispatch, useAppSelector } from '../store/storeHooks';
 import { setPushMessage } from '../store/toastSlice';
 import { shadows, spacing } from '../theme';
@@ -34,6 +34,15 @@ export function PushBanner() {
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const message = useAppSelector(state => state.toasts.pushMessage);
+  const [displayedEmergency] =
+    useDashboardField('unacknowledgedEmergencies') ?? [];
+
+  // This banner would cover an EmergencyBanner for the same event.
+  useEffect(() => {
+    if (message && message.data.id === displayedEmergency?.id) {
+      dispatch(setPushMessage(null));
+    }
+  }, [dispatch, message, displayedEmergency]);
 
   useAnnouncement(message ? `${message.title}. ${message.body}` : undefined);
   useEffect(() => {
