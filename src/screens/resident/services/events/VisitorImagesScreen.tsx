@@ -41,11 +41,18 @@ function VisitorCard({ event }: { event: HouseholdEvent }) {
           : undefined
       }
     >
-      <RemoteImage
-        relativeUrl={image?.thumbnailUrl}
-        label={caption}
-        style={styles.image}
-      />
+      <View>
+        <RemoteImage
+          relativeUrl={image?.thumbnailUrl}
+          label={caption}
+          style={styles.image}
+        />
+        {!event.read && (
+          <View style={styles.badge}>
+            <StatusBadge tone="info" label={t('common.unread')} />
+          </View>
+        )}
+      </View>
       <Column style={styles.caption}>
         <Typography variant="rowTitle">{locationText}</Typography>
         <Typography variant="caption">
@@ -55,11 +62,6 @@ function VisitorCard({ event }: { event: HouseholdEvent }) {
           ])}
         </Typography>
       </Column>
-      {!event.read && (
-        <View style={styles.badge}>
-          <StatusBadge tone="info" label={t('common.unread')} />
-        </View>
-      )}
     </Card>
   );
 }
@@ -92,5 +94,5 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, padding: 6 },
   image: { aspectRatio: 4 / 3, borderRadius: radii.field },
   caption: { padding: 8 },
-  badge: { position: 'absolute', top: 12, left: 12 },
+  badge: { position: 'absolute', bottom: 6, left: 6 },
 });
