@@ -1,7 +1,5 @@
 import { useAnnouncement } from '../hooks';
-import { Icon } from './Icon';
-import { Column, Row } from './Layout';
-import { Typography } from './Typography';
+import { IconLabel } from './IconLabel';
 
 export function ErrorText({ message }: { message: string | undefined }) {
   useAnnouncement(message);
@@ -9,13 +7,12 @@ export function ErrorText({ message }: { message: string | undefined }) {
     return null;
   }
   return (
-    <Row accessible role="alert" gap={6}>
-      <Icon name="alert-circle-outline" size={16} color="danger" />
-      <Column fill>
-        <Typography variant="label" color="danger">
-          {message}
-        </Typography>
-      </Column>
-    </Row>
+    <IconLabel
+      accessible
+      role="alert"
+      icon="alert-circle-outline"
+      color="danger"
+      text={message}
+    />
   );
 }

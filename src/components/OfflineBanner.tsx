@@ -3,9 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useAnnouncement, useIsOffline } from '../hooks';
 import { useAppSelector } from '../store/storeHooks';
 import { createThemedStyles, spacing } from '../theme';
-import { Icon } from './Icon';
-import { Column, Row } from './Layout';
-import { Typography } from './Typography';
+import { IconLabel } from './IconLabel';
 
 export function OfflineBanner() {
   const { t } = useTranslation();
@@ -22,14 +20,14 @@ export function OfflineBanner() {
     return null;
   }
   return (
-    <Row accessible role="alert" gap={8} style={styles.banner}>
-      <Icon name="cloud-off-outline" size={18} color="warning" />
-      <Column fill>
-        <Typography variant="label" color="warning">
-          {message}
-        </Typography>
-      </Column>
-    </Row>
+    <IconLabel
+      accessible
+      role="alert"
+      icon="cloud-off-outline"
+      color="warning"
+      text={message}
+      style={styles.banner}
+    />
   );
 }
 

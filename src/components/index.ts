@@ -29,6 +29,7 @@ export * from './HeaderButton';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconDisc';
+export * from './IconLabel';
 export * from './InlineMessage';
 export * from './LabeledControl';
 export * from './LabeledTextBox';

@@ -1,14 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Weather } from '../../../api';
-import {
-  Card,
-  Column,
-  Icon,
-  IconDisc,
-  Row,
-  TitleRow,
-  Typography,
-} from '../../../components';
+import { Card, IconDisc, IconLabel, TitleRow } from '../../../components';
 import type { Appearance } from '../../../utils/appearances';
 import { joinDetails } from '../../../utils/text';
 
@@ -53,14 +45,7 @@ export function WeatherCard({
         />
       )}
       {statusText !== '' && (
-        <Row gap={8}>
-          <Icon name="home-outline" size={20} color="brand" />
-          <Column fill>
-            <Typography variant="label" color="brand">
-              {statusText}
-            </Typography>
-          </Column>
-        </Row>
+        <IconLabel icon="home-outline" color="brand" text={statusText} />
       )}
     </Card>
   );
