@@ -18,6 +18,7 @@ import {
   createPost,
   createVote,
   sendBallot,
+  sendPost,
 } from '../support/communityFactories.ts';
 import { fetchControlLogs, sendCommand } from '../support/deviceRequests.ts';
 import {
@@ -128,11 +129,7 @@ describe('account deletion', () => {
       environment,
       transaction =>
         transaction.delete(users).where(eq(users.id, resident.userId)),
-      () => [
-        resident.apiClient
-          .post('/posts')
-          .send({ text: '안녕하세요', imageIds: [] }),
-      ],
+      () => [sendPost(resident)],
     );
 
     expect(response.status).toBe(404);

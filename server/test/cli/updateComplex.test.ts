@@ -2,6 +2,14 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { automations } from '../../src/features/automations/tables.ts';
 import { getSuccessBody } from '../support/apiClient.ts';
+import {
+  buildTimeCondition,
+  createAutomation,
+} from '../support/automationFactories.ts';
+import {
+  createBooking,
+  createFacility,
+} from '../support/communityFactories.ts';
 import { fetchDevice } from '../support/deviceRequests.ts';
 import {
   createComplex,
@@ -10,6 +18,7 @@ import {
   createResident,
 } from '../support/factories.ts';
 import { FakeGateway } from '../support/FakeGateway.ts';
+import { reserveVisitorCar } from '../support/serviceRequests.ts';
 import { connectSocket } from '../support/SocketRecorder.ts';
 import { useTestEnvironment } from '../support/useTestEnvironment.ts';
 import { runComplexCommand } from './support/runCommand.ts';
@@ -20,10 +29,9 @@ function runUpdateCommand(complex, ...options) {
   return runComplexCommand(environment, 'update-complex', complex, options);
 }
 
-function reserveVisit({ apiClient }) {
+function reserveVisit(resident) {
   return getSuccessBody(
-    apiClient.post('/visitor-cars').send({
-      plate: '12가3456',
+    reserveVisitorCar(resident, {
       date: '2030-03-07',
       fromHour: 10,
       toHour: 12,
@@ -175,16 +183,11 @@ describe('a change from UTC+9 to UTC+8', () => {
   const timeZoneOption = '--time-zone=Asia/Shanghai';
 
   it('reschedules time automations', async () => {
-    const { apiClient, complex, deviceIds } = await createResident(environment);
-    await getSuccessBody(
-      apiClient.post('/automations').send({
-        name: 'Morning',
-        conditions: [{ type: 'time', time: '07:00', weekdays: [4] }],
-        actions: [
-          { deviceId: deviceIds.livingLight, command: { power: true } },
-        ],
-      }),
-    );
+    const resident = await createResident(environment);
+    const { complex } = resident;
+    await createAutomation(resident, {
+      conditions: [buildTimeCondition('07:00', [4])],
+    });
 
     await runUpdateCommand(complex, timeZoneOption);
 
@@ -196,33 +199,17 @@ describe('a change from UTC+9 to UTC+8', () => {
   });
 
   it('keeps the local times of consecutive bookings', async () => {
-    const { apiClient, complex } = await createResident(environment);
-    const manager = await createManager(environment, complex);
-    const { id: facilityId } = await getSuccessBody(
-      manager.apiClient.post('/manager/facilities').send({
-        name: 'Gym',
-        description: '',
-        slotMinutes: 60,
-        openHour: 9,
-        closeHour: 18,
-        capacity: 1,
-        maxBookingsPerWeek: 2,
-        closedDates: [],
-        isOpen: true,
-      }),
-    );
-    for (const start of [
-      '2030-03-07T09:00:00+09:00',
-      '2030-03-07T10:00:00+09:00',
-    ]) {
-      await getSuccessBody(
-        apiClient.post('/bookings').send({ facilityId, start }),
-      );
-    }
+    const resident = await createResident(environment);
+    const manager = await createManager(environment, resident.complex);
+    const facility = await createFacility(manager);
+    await createBooking(resident, facility, '2030-03-07T09:00:00+09:00');
+    await createBooking(resident, facility, '2030-03-07T10:00:00+09:00');
 
-    await runUpdateCommand(complex, timeZoneOption);
+    await runUpdateCommand(resident.complex, timeZoneOption);
 
-    expect((await apiClient.get('/bookings')).body.items).toMatchObject([
+    expect(
+      (await resident.apiClient.get('/bookings')).body.items,
+    ).toMatchObject([
       { start: '2030-03-07T01:00:00.000Z', status: 'booked' },
       { start: '2030-03-07T02:00:00.000Z', status: 'booked' },
     ]);
