@@ -60,6 +60,10 @@ describe('a CSV file', () => {
     ['a text formula', '동,호,층,코드\n101,1203,12,="012345"'],
     ['a quoted text formula', '동,호,층,코드\n101,1203,12,"=""012345"""'],
     ['a footnote', '동,호,층,코드\n101,1203,12,012345\n※ 2030년 1월 기준'],
+    [
+      'a space as the thousands separator',
+      '동,호,층,코드\n101,1 203,12,012 345',
+    ],
     ['formatted numbers', '동,호,층,코드\n101.0,"1,203",12.00,"12,345"'],
     ['a repeated header', '동,호,층,코드\n101,1203,12,012345\n동,호,층,코드'],
     ['a total row', '동,호,층,코드\n101,1203,12,012345\n합 계,1,12,'],
@@ -185,6 +189,26 @@ describe('an invalid row', () => {
     [
       '101,NaN,12,',
       'unit "NaN": Must not be a placeholder for a missing value',
+    ],
+    [
+      '101,"101,102",1,',
+      'unit "101,102": Must be one value; give each household its own row',
+    ],
+    [
+      '101,1201호 1202호,12,',
+      'unit "1201호 1202호": Must be one value; give each household its own row',
+    ],
+    [
+      '101,B101 B102,B1,',
+      'unit "B101 B102": Must be one value; give each household its own row',
+    ],
+    [
+      '101 102,1203,12,',
+      'building "101 102": Must be one value; give each household its own row',
+    ],
+    [
+      '101,1203,1 2,',
+      'floor "1 2": Must be one value; give each household its own row',
     ],
     ['101,12,1203,', 'floor "1203": Must be B20 to B1, or 1 to 200'],
     ['101,1203,0,', 'floor "0": Must be B20 to B1, or 1 to 200'],

@@ -27,6 +27,15 @@ function removeNumberFormat(text: string): string {
     .replace(/^(\d{1,3}),(\d{3})$/, '$1$2');
 }
 
+/** `101,102` and `1201호 1202호` are lists, whereas `1,203` and `1 203` have a thousands separator. */
+function isNumberList(text: string): boolean {
+  const normalizedText = text.normalize('NFKC');
+  return (
+    /\d[동호층]?[\s,]+\D?\d/.test(normalizedText) &&
+    !/^\D*\d{1,2}[ ,]\d{3}(\.0+)?\D*$/.test(normalizedText)
+  );
+}
+
 /** `12층`, `12F` and `지상12층` become `12`; `B1` and `지하1층` become `-1`. */
 function normalizeFloor(text: string): string {
   return text
@@ -40,9 +49,13 @@ function restoreLeadingZeros(text: string): string {
   return /^[1-9]\d*$/.test(text) ? text.padStart(6, '0') : text;
 }
 
-const cellSchema = z.string().overwrite(removeNumberFormat);
-
-const requiredCellSchema = cellSchema
+const requiredCellSchema = z
+  .string()
+  .refine(
+    text => !isNumberList(text),
+    'Must be one value; give each household its own row',
+  )
+  .overwrite(removeNumberFormat)
   .min(1, 'Must not be empty or merged with another cell')
   .refine(
     text => !placeholderPattern.test(text),
@@ -71,7 +84,9 @@ export const householdRowSchema = z.object({
   building: requiredCellSchema.pipe(buildingSchema),
   unit: requiredCellSchema.pipe(unitSchema),
   floor: requiredCellSchema.pipe(floorSchema),
-  registrationCode: cellSchema
+  registrationCode: z
+    .string()
+    .overwrite(removeNumberFormat)
     .transform(text =>
       /^\p{Dash}?$/u.test(text) ? undefined : restoreLeadingZeros(text),
     )
