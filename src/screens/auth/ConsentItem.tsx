@@ -23,7 +23,7 @@ export function ConsentItem({
 }: ConsentItemProps) {
   const styles = useStyles();
   const colors = useThemeColors();
-  // Leaves room for both checkboxes on a small screen.
+  // Keeps both checkboxes within the viewport of a small screen.
   const maxHeight = Math.max(88, (useWindowDimensions().height - 500) / 2);
   return (
     <Column>
