@@ -85,6 +85,22 @@ test('keeps an emergency on screen across launches until it is acknowledged', as
   await expect(emergencyAlert).toBeHidden();
 });
 
+test('names the room of an emergency in the app language', async ({
+  page,
+  resident,
+}) => {
+  await signIn(page, resident);
+
+  await sendReport(resident, {
+    type: 'emergency',
+    kind: 'fire',
+    room: '주방',
+    englishRoom: 'Kitchen',
+  });
+
+  await expect(getAlert(page, 'Kitchen · Today 10:00')).toBeVisible();
+});
+
 test('shows no push banner over the banner of the same emergency', async ({
   page,
   environment,

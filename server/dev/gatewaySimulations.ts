@@ -53,6 +53,7 @@ export const gatewaySimulations: Record<
       type: 'emergency',
       kind: 'gasLeak',
       room: '주방',
+      englishRoom: 'Kitchen',
     }),
   wallpad: gateway => {
     const { power } = gateway.getDevice(seedAddress, 'livingLight').state;

@@ -1321,6 +1321,7 @@ export type EmergencyPayload = {
   type: 'emergency';
   kind: EmergencyKind;
   room?: string;
+  englishRoom?: string;
 };
 export type EventPayload =
   | ({

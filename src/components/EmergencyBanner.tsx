@@ -5,9 +5,11 @@ import {
   useAnnouncement,
   useDashboardField,
   useFormatters,
+  useLocale,
   useWriteAction,
 } from '../hooks';
 import { createThemedStyles, spacing } from '../theme';
+import { getRoomName } from '../utils/deviceText';
 import { joinDetails } from '../utils/text';
 import { Icon } from './Icon';
 import { Column } from './Layout';
@@ -18,6 +20,7 @@ import { WriteButton } from './WriteButton';
 /** Stays on every screen until this user has acknowledged each emergency. */
 export function EmergencyBanner() {
   const { t } = useTranslation();
+  const locale = useLocale();
   const styles = useStyles();
   const { formatDateTime } = useFormatters();
   const [emergency, ...otherEmergencies] =
@@ -55,7 +58,7 @@ export function EmergencyBanner() {
         </Typography>
         <Typography variant="label" color="textOnBrand">
           {joinDetails([
-            payload.room,
+            getRoomName(payload, locale),
             formatDateTime(emergency.at),
             otherCount > 0 && t('events.otherEmergencies', { otherCount }),
           ])}

@@ -11,8 +11,14 @@ export function getDeviceName(device: Device, locale: Locale): string {
   return selectLocalizedText(locale, device.name, device.englishName);
 }
 
-export function getRoomName(device: Device, locale: Locale): string {
-  return selectLocalizedText(locale, device.room, device.englishRoom);
+export function getRoomName(
+  {
+    room = '',
+    englishRoom = null,
+  }: Partial<Pick<Device, 'room' | 'englishRoom'>>,
+  locale: Locale,
+): string {
+  return selectLocalizedText(locale, room, englishRoom);
 }
 
 /** Adds the room unless the name contains it, because names repeat across rooms: `Bedroom heating`. */

@@ -57,7 +57,12 @@ async function seedEvents(context: SeedContext): Promise<void> {
   );
   await insertEvent(
     context,
-    { type: 'emergency', kind: 'gasLeak', room: '주방' },
+    {
+      type: 'emergency',
+      kind: 'gasLeak',
+      room: '주방',
+      englishRoom: 'Kitchen',
+    },
     getSeedTime(context, -19, '18:12'),
   );
   for (const [index, dayOffset] of [-1, -3, -4, -8, -11].entries()) {

@@ -45,7 +45,12 @@ function buildPayload(
     case 'vehicleEntry':
       return { type: 'vehicleEntry', plate: report.plate, hasReservation };
     case 'emergency':
-      return { type: 'emergency', kind: report.kind, room: report.room };
+      return {
+        type: 'emergency',
+        kind: report.kind,
+        room: report.room,
+        englishRoom: report.englishRoom,
+      };
   }
 }
 

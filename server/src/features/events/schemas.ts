@@ -35,6 +35,7 @@ const eventPayloadSchema = z
         type: z.literal('emergency'),
         kind: emergencyKindSchema,
         room: z.string().optional(),
+        englishRoom: z.string().optional(),
       })
       .meta({ id: 'EmergencyPayload' }),
   ])
@@ -90,6 +91,7 @@ export const eventReportSchemas = [
     type: z.literal('emergency'),
     kind: emergencyKindSchema,
     room: optionalLabelSchema,
+    englishRoom: optionalLabelSchema,
   }),
 ] as const;
 

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import type { HouseholdEvent } from '../../../../api';
 import { IconDisc, ListRow, StatusBadge } from '../../../../components';
-import { useFormatters } from '../../../../hooks';
+import { useFormatters, useLocale } from '../../../../hooks';
 import { featureAppearances } from '../../../../utils/appearances';
+import { getRoomName } from '../../../../utils/deviceText';
 import { joinDetails } from '../../../../utils/text';
 
 export function EventRow({ event }: { event: HouseholdEvent }) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const { formatTime, formatDateTime } = useFormatters();
   const { payload, collectedAt, read } = event;
   const timeText = formatTime(event.at);
@@ -58,7 +60,7 @@ export function EventRow({ event }: { event: HouseholdEvent }) {
           title={t(`events.emergencyKinds.${payload.kind}`)}
           subtitle={joinDetails([
             timeText,
-            payload.room,
+            getRoomName(payload, locale),
             read && t('events.acknowledged'),
           ])}
         />
